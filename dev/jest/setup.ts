@@ -1,0 +1,15 @@
+import {configure} from '@testing-library/react-native';
+import {setUpTests} from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// `findBy` and `waitFor` return as soon as they pass; the default of 1 s fails on a loaded machine.
+configure({asyncUtilTimeout: 10_000});

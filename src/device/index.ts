@@ -1,0 +1,2 @@
+export {DeviceProvider, useDevice} from './DeviceProvider';
+export type * from './types';

@@ -1,0 +1,46 @@
+// Command vizita runs the API server and the administrator's console.
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/spf13/cobra"
+
+	"vizita.app/server/internal/config"
+	"vizita.app/server/internal/database"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := newRootCommand().ExecuteContext(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "vizita:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:           "vizita",
+		Short:         "Vizita's API server and console",
+		SilenceErrors: true,
+		SilenceUsage:  true,
+	}
+	root.AddCommand(newMigrateCommand(), newServeCommand())
+	return root
+}
+
+// connectConsole opens a pool without a statement timeout on DATABASE_URL.
+func connectConsole(ctx context.Context) (*pgxpool.Pool, error) {
+	settings, err := config.LoadDatabase()
+	if err != nil {
+		return nil, err
+	}
+	return database.Connect(ctx, settings.URL, 0)
+}

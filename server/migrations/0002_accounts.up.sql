@@ -1,0 +1,20 @@
+CREATE TABLE users (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    -- Trimmed and lower-cased.
+    email text NOT NULL UNIQUE,
+    password_hash text,
+    display_name text NOT NULL,
+    language text NOT NULL CHECK (language IN ('sq', 'en')),
+    reminders_enabled boolean NOT NULL DEFAULT true,
+    last_contact_phone text,
+    created_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE TABLE sessions (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    last_used_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE INDEX ON sessions (user_id);

@@ -1,0 +1,11 @@
+package: httpapi
+output: internal/httpapi/api.gen.go
+generate:
+  models: true
+  chi-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [IDs]

@@ -23,6 +23,10 @@ CREATE TABLE bookings (
     cancellation_note text,
     -- The iCalendar SEQUENCE: rises with each move, cancellation and change of address.
     revision integer NOT NULL DEFAULT 0,
+    earlier_slot_alert boolean NOT NULL DEFAULT false,
+    -- The start that the last earlier-slot alert offered, and when that alert was sent.
+    earlier_slot_start timestamptz,
+    earlier_slot_alerted_at timestamptz,
     created_at timestamptz NOT NULL DEFAULT now(),
     CHECK (starts_at < ends_at),
     CONSTRAINT bookings_no_overlap
@@ -34,6 +38,7 @@ CREATE INDEX ON bookings (provider_id, starts_at);
 CREATE INDEX ON bookings (clinic_id, starts_at) WHERE clinic_id IS NOT NULL;
 CREATE INDEX ON bookings (patient_user_id, starts_at) WHERE patient_user_id IS NOT NULL;
 CREATE INDEX ON bookings (service_id) WHERE service_id IS NOT NULL;
+CREATE INDEX ON bookings (ends_at) WHERE status = 'confirmed';
 
 CREATE TABLE appointment_requests (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -62,3 +67,15 @@ CREATE TABLE appointment_requests (
 CREATE INDEX ON appointment_requests (provider_id, status);
 CREATE INDEX ON appointment_requests (clinic_id, status) WHERE clinic_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (patient_user_id, status) WHERE patient_user_id IS NOT NULL;
+CREATE INDEX ON appointment_requests (blocked_date_id) WHERE blocked_date_id IS NOT NULL;
+CREATE INDEX ON appointment_requests (created_at) WHERE status = 'pending';
+
+CREATE TABLE idempotency_keys (
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    key text NOT NULL,
+    input_hash bytea NOT NULL,
+    -- The booking or request that the first call created.
+    appointment_id uuid NOT NULL,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, key)
+);

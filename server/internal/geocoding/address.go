@@ -6,7 +6,7 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
+	"vizita.app/server/internal/textnorm"
 )
 
 // marker is a word such as "Rr." or "Lagjja" that says what a name refers to.
@@ -52,7 +52,7 @@ var (
 	// spellingReplacer maps the Albanian, Serbian and English spellings of one
 	// sound to one letter, so that Shtërpcë, Graqanica and Djakovica all match.
 	spellingReplacer = strings.NewReplacer(
-		"sh", "s", "zh", "z", "ch", "c", "q", "c", "dj", "d", "đ", "d", "ð", "d", "ll", "l",
+		"sh", "s", "zh", "z", "ch", "c", "q", "c", "dj", "d", "ð", "d", "ll", "l",
 	)
 )
 
@@ -69,15 +69,7 @@ func indexMarkers(wordsByMarker map[marker]string) map[string]marker {
 // splitWords returns the words of text without case, diacritics and spelling
 // variants.
 func splitWords(text string) []string {
-	folded := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Mn, character) {
-			return -1
-		}
-		return unicode.ToLower(character)
-	}, norm.NFD.String(text))
-	return strings.FieldsFunc(spellingReplacer.Replace(folded), func(character rune) bool {
-		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
-	})
+	return textnorm.SplitWords(spellingReplacer.Replace(textnorm.Fold(text)))
 }
 
 // parseAddress splits an address at punctuation, markers and numbers.

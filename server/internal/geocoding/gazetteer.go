@@ -10,15 +10,6 @@ import (
 	"github.com/paulmach/orb/geo"
 )
 
-type entryKind string
-
-const (
-	municipalityKind  entryKind = "municipality"
-	villageKind       entryKind = "village"
-	neighbourhoodKind entryKind = "neighbourhood"
-	streetKind        entryKind = "street"
-)
-
 // A street belongs to a settlement when it lies within this distance of its
 // center. Villages reuse the street names of their town.
 const (
@@ -28,7 +19,7 @@ const (
 
 // entry is a record of data/gazetteer.json.
 type entry struct {
-	Kind  entryKind
+	Kind  Precision
 	Names []string
 	// Municipality is the Albanian name of the municipality that contains the entry.
 	Municipality string
@@ -36,7 +27,7 @@ type entry struct {
 }
 
 type nameKey struct {
-	kind entryKind
+	kind Precision
 	name string
 }
 
@@ -64,11 +55,11 @@ func newGazetteer(entries []*entry) *gazetteer {
 		seatsByMunicipality: map[string]*entry{},
 	}
 	for _, entry := range entries {
-		if entry.Kind == municipalityKind {
+		if entry.Kind == PrecisionTown {
 			g.seatsByMunicipality[entry.Municipality] = entry
 		}
 		for _, name := range entry.Names {
-			if entry.Kind == streetKind {
+			if entry.Kind == PrecisionStreet {
 				// The marker keeps a leading number in the name, as in "2 Korriku".
 				name = "Rr. " + name
 			}
@@ -139,7 +130,7 @@ func (g *gazetteer) findTrailingTown(c component) (*entry, []string) {
 			break
 		}
 		for _, key := range listTownKeys(c.words[index:], c.marker) {
-			if towns := g.entriesByName[nameKey{municipalityKind, key}]; len(towns) > 0 {
+			if towns := g.entriesByName[nameKey{PrecisionTown, key}]; len(towns) > 0 {
 				return towns[0], c.words[:index]
 			}
 		}
@@ -167,9 +158,9 @@ func listTownKeys(words []string, marker marker) []string {
 // findLocality returns the neighbourhood or village that the components name.
 // Every town has neighbourhoods of the same names, so those need a town.
 func (g *gazetteer) findLocality(components []component, town *entry) *entry {
-	kinds := []entryKind{neighbourhoodKind, villageKind}
+	kinds := []Precision{PrecisionNeighbourhood, PrecisionVillage}
 	if town == nil {
-		kinds = []entryKind{villageKind}
+		kinds = []Precision{PrecisionVillage}
 	}
 	for _, kind := range kinds {
 		locality := g.findUnique(components, kind, localityMarker, func(candidate *entry) bool {
@@ -184,11 +175,11 @@ func (g *gazetteer) findLocality(components []component, town *entry) *entry {
 
 func (g *gazetteer) findStreet(components []component, settlement *entry) *entry {
 	radiusMeters := float64(localityRadiusMeters)
-	if settlement.Kind == municipalityKind {
+	if settlement.Kind == PrecisionTown {
 		radiusMeters = townRadiusMeters
 	}
 	center := orb.Point{settlement.Lng, settlement.Lat}
-	return g.findUnique(components, streetKind, streetMarker, func(candidate *entry) bool {
+	return g.findUnique(components, PrecisionStreet, streetMarker, func(candidate *entry) bool {
 		return candidate.Municipality == settlement.Municipality &&
 			geo.Distance(center, orb.Point{candidate.Lng, candidate.Lat}) <= radiusMeters
 	})
@@ -199,7 +190,7 @@ func (g *gazetteer) findStreet(components []component, settlement *entry) *entry
 // entries: a coarser result is better than a wrong one.
 func (g *gazetteer) findUnique(
 	components []component,
-	kind entryKind,
+	kind Precision,
 	expectedMarker marker,
 	isEligible func(*entry) bool,
 ) *entry {

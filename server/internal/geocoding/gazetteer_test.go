@@ -97,24 +97,24 @@ func TestMatchReturnsNilWhenNoSettlementIsNamed(t *testing.T) {
 }
 
 func TestMatchWithStreetLevelEntries(t *testing.T) {
-	newEntry := func(kind entryKind, municipality string, lat, lng float64, names ...string) *entry {
+	newEntry := func(kind Precision, municipality string, lat, lng float64, names ...string) *entry {
 		return &entry{Kind: kind, Names: names, Municipality: municipality, Lat: lat, Lng: lng}
 	}
 	var (
-		prishtina     = newEntry(municipalityKind, "Prishtinë", 42.66, 21.16, "Prishtinë")
-		peja          = newEntry(municipalityKind, "Pejë", 42.66, 20.29, "Pejë")
-		village       = newEntry(villageKind, "Prishtinë", 42.72, 21.24, "Mollëkuqe")
-		neighbourhood = newEntry(neighbourhoodKind, "Prishtinë", 42.66, 21.17, "Lagjja e Blirëve")
-		townStreet    = newEntry(streetKind, "Prishtinë", 42.66, 21.166, "Rruga e Luleve", "Cvetna ulica")
-		villageStreet = newEntry(streetKind, "Prishtinë", 42.722, 21.24, "Rruga e Luleve")
-		datedStreet   = newEntry(streetKind, "Prishtinë", 42.665, 21.16, "2 Korriku")
+		prishtina     = newEntry(PrecisionTown, "Prishtinë", 42.66, 21.16, "Prishtinë")
+		peja          = newEntry(PrecisionTown, "Pejë", 42.66, 20.29, "Pejë")
+		village       = newEntry(PrecisionVillage, "Prishtinë", 42.72, 21.24, "Mollëkuqe")
+		neighbourhood = newEntry(PrecisionNeighbourhood, "Prishtinë", 42.66, 21.17, "Lagjja e Blirëve")
+		townStreet    = newEntry(PrecisionStreet, "Prishtinë", 42.66, 21.166, "Rruga e Luleve", "Cvetna ulica")
+		villageStreet = newEntry(PrecisionStreet, "Prishtinë", 42.722, 21.24, "Rruga e Luleve")
+		datedStreet   = newEntry(PrecisionStreet, "Prishtinë", 42.665, 21.16, "2 Korriku")
 	)
 	streetGazetteer := newGazetteer([]*entry{
 		prishtina, peja, village, neighbourhood, townStreet, villageStreet, datedStreet,
-		newEntry(streetKind, "Prishtinë", 42.65, 21.15, "Rruga Ylberi"),
-		newEntry(streetKind, "Prishtinë", 42.68, 21.17, "Rruga Ylberi"),
-		newEntry(villageKind, "Prishtinë", 42.75, 21.2, "Kodër"),
-		newEntry(villageKind, "Pejë", 42.7, 20.35, "Kodër"),
+		newEntry(PrecisionStreet, "Prishtinë", 42.65, 21.15, "Rruga Ylberi"),
+		newEntry(PrecisionStreet, "Prishtinë", 42.68, 21.17, "Rruga Ylberi"),
+		newEntry(PrecisionVillage, "Prishtinë", 42.75, 21.2, "Kodër"),
+		newEntry(PrecisionVillage, "Pejë", 42.7, 20.35, "Kodër"),
 	})
 
 	tests := []struct {

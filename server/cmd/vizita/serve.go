@@ -2,16 +2,22 @@ package main
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
+	"net"
 	"net/http"
 	"os"
+	"sync"
 
 	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
 
 	"vizita.app/server/internal/app"
 	"vizita.app/server/internal/clock"
 	"vizita.app/server/internal/config"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/httpserver"
+	"vizita.app/server/internal/mailer"
 )
 
 func newServeCommand() *cobra.Command {
@@ -23,6 +29,7 @@ func newServeCommand() *cobra.Command {
 	}
 }
 
+// serve runs one instance until ctx ends, and returns once its requests have drained.
 func serve(ctx context.Context) error {
 	settings, err := config.LoadServer()
 	if err != nil {
@@ -34,12 +41,37 @@ func serve(ctx context.Context) error {
 	}
 	defer pool.Close()
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
-	instance, err := app.New(ctx, settings, app.Dependencies{Pool: pool, Clock: clock.System{}, Logger: logger})
+	instance, err := app.New(ctx, settings, app.Dependencies{
+		Pool:   pool,
+		Clock:  clock.System{},
+		Sender: mailer.NewSMTPSender(settings.SMTP),
+		Logger: logger,
+	})
 	if err != nil {
 		return err
 	}
-	go instance.Run(ctx)
-	server := &http.Server{Addr: settings.HTTPAddr, Handler: instance.Router}
-	context.AfterFunc(ctx, func() { server.Close() })
-	return server.ListenAndServe()
+
+	// The workers outlive ctx, because the requests that drain still depend on them.
+	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
+	var workers sync.WaitGroup
+	workers.Go(func() { instance.Run(workerCtx) })
+	defer workers.Wait()
+	defer stopWorkers()
+
+	servers, ctx := errgroup.WithContext(ctx)
+	servers.Go(func() error { return listenAndServe(ctx, "HTTP_ADDR", settings.HTTPAddr, instance.Router, logger) })
+	if settings.MetricsAddr != "" {
+		metrics := httpserver.NewMetricsHandler(pool, instance.Handlers.Search.IsReady)
+		servers.Go(func() error { return listenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddr, metrics, logger) })
+	}
+	return servers.Wait()
+}
+
+func listenAndServe(ctx context.Context, variable, address string, handler http.Handler, logger *slog.Logger) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on %s: %w", variable, err)
+	}
+	logger.Info("listening", "variable", variable, "address", listener.Addr().String())
+	return httpserver.Serve(ctx, listener, handler, logger)
 }

@@ -30,7 +30,7 @@ module.exports = {
   reportUnusedDisableDirectives: true,
   rules: {
     'no-empty': 'error',
-    'no-void': ['error', {allowAsStatement: true}],
+    'no-void': 'off',
   },
   overrides: [
     {

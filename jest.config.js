@@ -1,5 +1,9 @@
+// A zone ahead of UTC that is not Kosovo's, so that a date read in the wrong zone fails a test.
+process.env.TZ = 'Asia/Tokyo';
+
 const untranspiledPackages = [
   'react-native[^/]*',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
@@ -18,7 +22,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.{ts,tsx}'],
-  modulePathIgnorePatterns: ['<rootDir>/(android|ios|server|build)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(android|ios|server|build|.dev)/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
   transform: {

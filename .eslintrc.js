@@ -26,7 +26,13 @@ const devImports = {
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'coverage/', 'server/', 'src/api/generated.ts'],
+  ignorePatterns: [
+    'build/',
+    'coverage/',
+    'server/',
+    'src/api/*generated.ts',
+    '.dev/',
+  ],
   reportUnusedDisableDirectives: true,
   rules: {
     'no-empty': 'error',

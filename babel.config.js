@@ -8,6 +8,8 @@ module.exports = api => {
 
   return {
     presets: ['module:@react-native/babel-preset'],
+    // Rewrites Paper's imports so that a release bundle holds only the used components.
+    env: {production: {plugins: ['react-native-paper/babel']}},
     plugins: [
       // zod uses `export * as`, which the React Native preset does not compile.
       '@babel/plugin-transform-export-namespace-from',

@@ -3,7 +3,7 @@
 set -eu
 
 hash_generated_files() {
-  cksum server/internal/httpapi/api.gen.go src/api/generated.ts
+  cksum server/internal/httpapi/api.gen.go src/api/*generated.ts
 }
 
 before=$(hash_generated_files)

@@ -17,6 +17,7 @@ function tapNotification(data: Record<string, string>) {
 
 async function denyOnAndroid() {
   jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
   const settings = {
     ...(await notifee.getNotificationSettings()),
     authorizationStatus: AuthorizationStatus.DENIED,

@@ -64,3 +64,40 @@ CREATE TABLE memberships (
 );
 
 CREATE INDEX ON memberships (provider_id);
+
+-- Edits of a published profile that wait for review while the approved values stay in providers.
+CREATE TABLE pending_changes (
+    provider_id uuid PRIMARY KEY REFERENCES providers ON DELETE CASCADE,
+    name text NOT NULL,
+    title text,
+    specialty_ids uuid[] NOT NULL,
+    submitted_at timestamptz NOT NULL
+);
+
+CREATE TABLE review_decisions (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    provider_id uuid NOT NULL REFERENCES providers ON DELETE CASCADE,
+    action text NOT NULL CHECK (action IN ('publish', 'reject', 'approveChanges', 'rejectChanges', 'hide')),
+    reason text,
+    -- The administrator's name; null when the server hid the profile on its own.
+    decided_by text,
+    decided_at timestamptz NOT NULL
+);
+
+CREATE INDEX ON review_decisions (provider_id);
+
+CREATE TABLE reports (
+    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    provider_id uuid NOT NULL REFERENCES providers ON DELETE CASCADE,
+    reporter_user_id uuid REFERENCES users ON DELETE SET NULL,
+    reason text NOT NULL
+        CHECK (reason IN ('wrongDetails', 'closed', 'duplicate', 'notLicensed', 'inappropriate', 'other')),
+    details text,
+    created_at timestamptz NOT NULL,
+    resolved_at timestamptz,
+    resolved_by text,
+    resolution_note text
+);
+
+CREATE INDEX ON reports (provider_id);
+CREATE INDEX ON reports (reporter_user_id, created_at);

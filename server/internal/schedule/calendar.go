@@ -41,6 +41,10 @@ func (b Block) IsAllDay() bool { return b.Start == localtime.StartOfDay && b.End
 
 func (b Block) includesDate(date localtime.Date) bool { return b.FromDate <= date && date <= b.ToDate }
 
+func (b Block) overlaps(day day, period Period) bool {
+	return b.includesDate(day.date) && day.toPeriod(b.Start, b.End).Overlaps(period)
+}
+
 // unixMinute is an instant in whole minutes since the Unix epoch.
 type unixMinute int32
 
@@ -69,20 +73,9 @@ func (p Period) Overlaps(other Period) bool { return max(p.start, other.start) <
 
 func (p Period) contains(other Period) bool { return p.start <= other.start && other.end <= p.end }
 
-// IsWorkingTime reports whether period lies within one interval of the weekly hours and overlaps no block.
-func (c *Calendar) IsWorkingTime(period Period) bool {
-	day := newDay(localtime.DateOf(period.Start()))
-	for _, interval := range c.WeeklyHours {
-		if interval.Weekday == day.weekday && day.toPeriod(interval.Start, interval.End).contains(period) {
-			return !c.isBlocked(day, period)
-		}
-	}
-	return false
-}
-
 func (c *Calendar) isBlocked(day day, period Period) bool {
 	for _, block := range c.Blocks {
-		if block.includesDate(day.date) && day.toPeriod(block.Start, block.End).Overlaps(period) {
+		if block.overlaps(day, period) {
 			return true
 		}
 	}

@@ -61,11 +61,24 @@ func newWindowScope(window Window, ignoredBookingID uuid.UUID) calendarScope {
 	return scope
 }
 
+// QueueWindowCalendars is LoadWindowCalendars as part of batch. The map is filled when the batch is closed.
+func QueueWindowCalendars(batch *pgx.Batch, providerIDs []uuid.UUID, window Window) map[uuid.UUID]*Calendar {
+	return queueCalendars(batch, providerIDs, newWindowScope(window, uuid.Nil))
+}
+
 func loadCalendars(
 	ctx context.Context, db database.Querier, providerIDs []uuid.UUID, scope calendarScope,
 ) (map[uuid.UUID]*Calendar, error) {
-	calendars := make(map[uuid.UUID]*Calendar, len(providerIDs))
 	batch := &pgx.Batch{}
+	calendars := queueCalendars(batch, providerIDs, scope)
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, fmt.Errorf("load %d calendars: %w", len(providerIDs), err)
+	}
+	return calendars, nil
+}
+
+func queueCalendars(batch *pgx.Batch, providerIDs []uuid.UUID, scope calendarScope) map[uuid.UUID]*Calendar {
+	calendars := make(map[uuid.UUID]*Calendar, len(providerIDs))
 
 	var providerID uuid.UUID
 	var settings Calendar
@@ -128,8 +141,5 @@ func loadCalendars(
 		func(c *Calendar) { c.Bookings = append(c.Bookings, NewPeriod(start, end)) },
 		&start, &end))
 
-	if err := db.SendBatch(ctx, batch).Close(); err != nil {
-		return nil, fmt.Errorf("load %d calendars: %w", len(providerIDs), err)
-	}
-	return calendars, nil
+	return calendars
 }

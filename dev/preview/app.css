@@ -28,3 +28,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* All text but icons uses Android's system font, whatever the host has installed. */
+[dir='auto']:not([style*='MaterialDesignIcons']) {
+  font-family: Roboto, sans-serif !important;
+}

@@ -18,3 +18,19 @@ CREATE TABLE sessions (
 );
 
 CREATE INDEX ON sessions (user_id);
+
+-- The latest code of each email. Using a code deletes its row.
+CREATE TABLE email_codes (
+    email text PRIMARY KEY,
+    code_hash text NOT NULL,
+    wrong_attempt_count integer NOT NULL DEFAULT 0,
+    expires_at timestamptz NOT NULL
+);
+
+-- Fixed-window counters of code requests and password attempts.
+CREATE TABLE attempt_counters (
+    -- A keyed hash of the limit's name, the email and, for some limits, the client address.
+    key text PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);

@@ -2,6 +2,10 @@
 package account
 
 import (
+	"context"
+	"fmt"
+
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"vizita.app/server/internal/clock"
@@ -16,9 +20,30 @@ type Service struct {
 	sender    mailer.Sender
 	photos    *photo.Store
 	jwtSecret []byte
+	passwords *passwordHasher
 }
 
 // NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, photos *photo.Store, jwtSecret string) *Service {
-	return &Service{pool: pool, clock: clock, sender: sender, photos: photos, jwtSecret: []byte(jwtSecret)}
+	return &Service{
+		pool:      pool,
+		clock:     clock,
+		sender:    sender,
+		photos:    photos,
+		jwtSecret: []byte(jwtSecret),
+		passwords: newPasswordHasher(),
+	}
+}
+
+// PurgeExpired deletes the codes, counters and sessions that can no longer be used.
+func (s *Service) PurgeExpired(ctx context.Context) error {
+	now := s.clock.Now()
+	batch := &pgx.Batch{}
+	batch.Queue(`DELETE FROM email_codes WHERE expires_at <= $1`, now)
+	batch.Queue(`DELETE FROM attempt_counters WHERE expires_at <= $1`, now)
+	batch.Queue(`DELETE FROM sessions WHERE last_used_at <= $1`, now.Add(-sessionIdleTimeout))
+	if err := s.pool.SendBatch(ctx, batch).Close(); err != nil {
+		return fmt.Errorf("purge expired credentials: %w", err)
+	}
+	return nil
 }

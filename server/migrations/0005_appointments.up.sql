@@ -38,7 +38,7 @@ CREATE INDEX ON bookings (provider_id, starts_at);
 CREATE INDEX ON bookings (clinic_id, starts_at) WHERE clinic_id IS NOT NULL;
 CREATE INDEX ON bookings (patient_user_id, starts_at) WHERE patient_user_id IS NOT NULL;
 CREATE INDEX ON bookings (service_id) WHERE service_id IS NOT NULL;
-CREATE INDEX ON bookings (ends_at) WHERE status = 'confirmed';
+CREATE INDEX ON bookings (provider_id, starts_at) WHERE status = 'confirmed' AND earlier_slot_alert;
 
 CREATE TABLE appointment_requests (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -64,8 +64,10 @@ CREATE TABLE appointment_requests (
     CHECK (status <> 'accepted' OR proposed_start IS NOT NULL)
 );
 
-CREATE INDEX ON appointment_requests (provider_id, status);
-CREATE INDEX ON appointment_requests (clinic_id, status) WHERE clinic_id IS NOT NULL;
+CREATE INDEX ON appointment_requests (provider_id, status, proposed_start);
+CREATE INDEX ON appointment_requests (provider_id, created_at);
+CREATE INDEX ON appointment_requests (clinic_id, status, proposed_start) WHERE clinic_id IS NOT NULL;
+CREATE INDEX ON appointment_requests (clinic_id, created_at) WHERE clinic_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (patient_user_id, status) WHERE patient_user_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (blocked_date_id) WHERE blocked_date_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (created_at) WHERE status = 'pending';

@@ -2,16 +2,14 @@ package appointment
 
 import (
 	"context"
-	"fmt"
-	"maps"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"vizita.app/server/internal/access"
-	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/schedule"
 	"vizita.app/server/internal/summary"
 )
 
@@ -72,14 +70,17 @@ type Booking struct {
 // CancellableUntil returns the last instant at which the patient can cancel or move b.
 func (b Booking) CancellableUntil() time.Time { return b.Start.Add(-cancellationNotice) }
 
-// isOpen reports whether b is confirmed and has not ended.
-func (b Booking) isOpen(now time.Time) bool { return b.Status == BookingConfirmed && b.End.After(now) }
+func (b Booking) getPeriod() schedule.Period { return schedule.NewPeriod(b.Start, b.End) }
 
-// partyColumns are the provider and clinic of the row named appointment.
-const partyColumns = `
-	(SELECT ROW(` + summary.Columns + `) FROM providers WHERE id = appointment.provider_id) AS provider,
-	clinic_id,
-	(SELECT name FROM providers WHERE id = appointment.clinic_id) AS clinic_name`
+func (b Booking) getDurationMinutes() int { return int(b.End.Sub(b.Start).Minutes()) }
+
+// applyTime sets the fields that depend on now. An ended booking is completed before the hourly job stores that.
+func (b *Booking) applyTime(now time.Time) {
+	b.RequiresCall = b.Source == SourceStaff || b.Start.Sub(now) <= callWindow
+	if b.Status == BookingConfirmed && !b.End.After(now) {
+		b.Status = BookingCompleted
+	}
+}
 
 const bookingColumns = `
 	id,` + partyColumns + `,
@@ -88,59 +89,20 @@ const bookingColumns = `
 	attendee_name, contact_phone, source, service_id, service_name, price_eur::text, starts_at, ends_at,
 	note, status, cancellation_note, earlier_slot_alert, earlier_slot_start, created_at`
 
-// selectInScope returns the rows of table that actor may see and that clause selects.
-// clause is a condition, with optional ORDER BY and LIMIT, over args and the argument now.
-// It runs in a subquery, so that columns is evaluated for the returned rows only.
-func selectInScope[T any](
-	ctx context.Context, db database.Querier, actor access.Actor, now time.Time,
-	table, columns, clause string, args pgx.NamedArgs,
-) ([]T, error) {
-	scope := GetScope(actor)
-	allArgs := pgx.NamedArgs{"scope_id": scope.ID, "now": now}
-	maps.Copy(allArgs, args)
-	rows, err := database.QueryAll[T](ctx, db, `
-		SELECT `+columns+`
-		FROM (
-			SELECT *
-			FROM `+table+`
-			WHERE `+scope.Column+` = @scope_id AND `+clause+`
-		) AS appointment`,
-		allArgs)
-	if err != nil {
-		return nil, fmt.Errorf("select %s: %w", table, err)
-	}
-	return rows, nil
-}
-
 func selectBookings(
 	ctx context.Context, db database.Querier, actor access.Actor, now time.Time, clause string, args pgx.NamedArgs,
 ) ([]Booking, error) {
 	bookings, err := selectInScope[Booking](ctx, db, actor, now, "bookings", bookingColumns, clause, args)
 	for index := range bookings {
-		bookings[index].RequiresCall = requiresCall(bookings[index], now)
+		bookings[index].applyTime(now)
 	}
 	return bookings, err
-}
-
-func requiresCall(booking Booking, now time.Time) bool {
-	return booking.Source == SourceStaff || booking.Start.Sub(now) <= callWindow
 }
 
 func loadBooking(
 	ctx context.Context, db database.Querier, actor access.Actor, now time.Time, bookingID uuid.UUID,
 ) (Booking, error) {
 	return getOnlyRow(selectBookings(ctx, db, actor, now, `id = @id`, pgx.NamedArgs{"id": bookingID}))
-}
-
-func getOnlyRow[T any](rows []T, err error) (T, error) {
-	var zero T
-	if err != nil {
-		return zero, err
-	}
-	if len(rows) == 0 {
-		return zero, apperror.ErrNotFound
-	}
-	return rows[0], nil
 }
 
 // LoadBookings returns those of bookingIDs that actor may see, soonest first.
@@ -163,6 +125,3 @@ func ListBookingsBetween(
 		ORDER BY starts_at, id`,
 		pgx.NamedArgs{"provider_id": providerID, "from": from, "to": to})
 }
-
-// providerCondition applies the optional argument provider_id.
-const providerCondition = `provider_id = coalesce(@provider_id, provider_id)`

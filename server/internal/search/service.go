@@ -2,25 +2,45 @@
 package search
 
 import (
-	"context"
 	"log/slog"
+	"sync/atomic"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/catalog"
 	"vizita.app/server/internal/clock"
 )
 
 // Service answers searches from the current index.
-type Service struct{}
+type Service struct {
+	pool    *pgxpool.Pool
+	clock   clock.Clock
+	catalog *catalog.Catalog
+	logger  *slog.Logger
+
+	changes *changeQueue
+	// index is nil before the first load. Only the goroutine of Run replaces it.
+	index atomic.Pointer[index]
+}
 
 // NewService returns a Service that is not ready before Run has loaded the index.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, catalog *catalog.Catalog, logger *slog.Logger) *Service {
-	return &Service{}
+	return &Service{pool: pool, clock: clock, catalog: catalog, logger: logger, changes: newChangeQueue()}
 }
 
-// Run keeps the index current until ctx ends.
-func (s *Service) Run(ctx context.Context) {}
-
 // IsReady reports whether the index follows the database.
-func (s *Service) IsReady() bool { return true }
+func (s *Service) IsReady() bool { return s.changes.isFollowingDatabase() }
+
+// FindProviders returns one page of the published providers that match query.
+// While the database is unreachable, it answers from the last index.
+func (s *Service) FindProviders(query Query) (Result, error) {
+	if err := query.validate(); err != nil {
+		return Result{}, err
+	}
+	current := s.index.Load()
+	if current == nil {
+		return Result{}, apperror.ErrUnavailable
+	}
+	return current.findProviders(query), nil
+}

@@ -1,0 +1,163 @@
+package search
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"github.com/RoaringBitmap/roaring/v2"
+)
+
+const (
+	earthRadiusKm = 6371
+	maxLeafSize   = 32
+	// findNearest measures a group of up to this size directly, and starts at firstRadiusKm for a larger one.
+	maxDirectGroupSize = 256
+	firstRadiusKm      = 0.1
+)
+
+// vector is a point on the unit sphere, or inside it.
+// The chord between two points is twice the root of their haversine, so comparing chords orders
+// providers exactly as the haversine formula does, without trigonometry per provider.
+type vector [3]float64
+
+func newVector(location Location) vector {
+	sinLat, cosLat := math.Sincos(location.Lat * math.Pi / 180)
+	sinLng, cosLng := math.Sincos(location.Lng * math.Pi / 180)
+	return vector{cosLat * cosLng, cosLat * sinLng, sinLat}
+}
+
+func measureChord(a, b *vector) float64 {
+	x, y, z := a[0]-b[0], a[1]-b[1], a[2]-b[2]
+	return math.Sqrt(x*x + y*y + z*z)
+}
+
+func convertChordToKm(chord float64) float64 { return 2 * earthRadiusKm * math.Asin(chord/2) }
+
+func convertKmToChord(km float64) float64 { return 2 * math.Sin(km/earthRadiusKm/2) }
+
+// locationTree is a ball tree whose nodes hold bitmaps. A radius search takes whole nodes at once,
+// so it yields every match, for the total count and the other filters, without visiting each provider.
+type locationTree struct {
+	vectors []vector
+	root    *ball
+}
+
+// ball holds the providers within the chord radius of center.
+type ball struct {
+	center    vector
+	radius    float64
+	positions *roaring.Bitmap
+	// A ball has either children or, as a leaf, leafPositions.
+	children      []*ball
+	leafPositions []uint32
+}
+
+func newLocationTree(listings []*Listing) *locationTree {
+	tree := &locationTree{vectors: make([]vector, len(listings))}
+	positions := make([]uint32, len(listings))
+	for position, listing := range listings {
+		tree.vectors[position] = newVector(Location{Lat: listing.Lat, Lng: listing.Lng})
+		positions[position] = uint32(position)
+	}
+	tree.root = tree.buildBall(positions)
+	return tree
+}
+
+// buildBall splits positions, which are ascending, across the longest side of their bounding box.
+func (t *locationTree) buildBall(positions []uint32) *ball {
+	low, high := t.findBounds(positions)
+	node := &ball{positions: roaring.BitmapOf(positions...)}
+	longestAxis := 0
+	for axis := range node.center {
+		node.center[axis] = (low[axis] + high[axis]) / 2
+		if high[axis]-low[axis] > high[longestAxis]-low[longestAxis] {
+			longestAxis = axis
+		}
+	}
+	node.radius = measureChord(&node.center, &high)
+
+	var below, above []uint32
+	if len(positions) > maxLeafSize {
+		for _, position := range positions {
+			if t.vectors[position][longestAxis] < node.center[longestAxis] {
+				below = append(below, position)
+			} else {
+				above = append(above, position)
+			}
+		}
+	}
+	// Providers at one point cannot be split.
+	if len(below) == 0 {
+		node.leafPositions = positions
+	} else {
+		node.children = []*ball{t.buildBall(below), t.buildBall(above)}
+	}
+	return node
+}
+
+func (t *locationTree) findBounds(positions []uint32) (low, high vector) {
+	low, high = vector{1, 1, 1}, vector{-1, -1, -1}
+	for _, position := range positions {
+		for axis, value := range &t.vectors[position] {
+			low[axis], high[axis] = min(low[axis], value), max(high[axis], value)
+		}
+	}
+	return low, high
+}
+
+// findWithin returns the providers at most radiusKm from origin.
+func (t *locationTree) findWithin(origin Location, radiusKm float64) *roaring.Bitmap {
+	center, radius := newVector(origin), convertKmToChord(radiusKm)
+	var insideBalls []*roaring.Bitmap
+	var edgePositions []uint32
+	var visit func(node *ball)
+	visit = func(node *ball) {
+		distance := measureChord(&center, &node.center)
+		switch {
+		case distance-node.radius > radius:
+		case distance+node.radius < radius:
+			insideBalls = append(insideBalls, node.positions)
+		default:
+			for _, child := range node.children {
+				visit(child)
+			}
+			for _, position := range node.leafPositions {
+				if measureChord(&center, &t.vectors[position]) <= radius {
+					edgePositions = append(edgePositions, position)
+				}
+			}
+		}
+	}
+	visit(t.root)
+	slices.Sort(edgePositions)
+	return uniteBitmaps(append(insideBalls, roaring.BitmapOf(edgePositions...))...)
+}
+
+type neighbor struct {
+	position uint32
+	chord    float64
+}
+
+// findNearest returns the count providers of group that are nearest to origin, by distance, then position.
+// count must not exceed the size of group.
+func (t *locationTree) findNearest(origin Location, group *roaring.Bitmap, count int) []neighbor {
+	candidates := group
+	if group.GetCardinality() > maxDirectGroupSize {
+		for radiusKm := firstRadiusKm; radiusKm < nearRadiusKm; radiusKm *= 2 {
+			if within := t.findWithin(origin, radiusKm); int(within.AndCardinality(group)) >= count {
+				candidates = roaring.And(within, group)
+				break
+			}
+		}
+	}
+	center := newVector(origin)
+	neighbors := make([]neighbor, 0, candidates.GetCardinality())
+	for position := range roaring.Values(candidates) {
+		neighbors = append(neighbors, neighbor{position: position, chord: measureChord(&center, &t.vectors[position])})
+	}
+	slices.SortFunc(neighbors, func(a, b neighbor) int {
+		return cmp.Or(cmp.Compare(a.chord, b.chord), cmp.Compare(a.position, b.position))
+	})
+	return neighbors[:count]
+}

@@ -79,6 +79,10 @@ CREATE TABLE review_decisions (
     provider_id uuid NOT NULL REFERENCES providers ON DELETE CASCADE,
     action text NOT NULL CHECK (action IN ('publish', 'reject', 'approveChanges', 'rejectChanges', 'hide')),
     reason text,
+    -- The values that the decision was about.
+    name text NOT NULL,
+    title text,
+    specialty_ids uuid[] NOT NULL,
     -- The administrator's name; null when the server hid the profile on its own.
     decided_by text,
     decided_at timestamptz NOT NULL

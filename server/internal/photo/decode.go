@@ -17,28 +17,37 @@ const maxPixelCount = 50_000_000
 
 var supportedFormats = []string{"jpeg", "png", "webp"}
 
-// validateHeader checks the format and dimensions of data without decoding its pixels.
-func validateHeader(data []byte) (pixelCount int64, err error) {
-	header, format, err := image.DecodeConfig(bytes.NewReader(data))
+// header holds what is known about a file before its pixels are decoded.
+type header struct {
+	pixelCount     int64
+	hasDamagedEXIF bool
+}
+
+// readHeader checks the format and dimensions of data without decoding its pixels.
+func readHeader(data []byte) (header, error) {
+	config, format, err := image.DecodeConfig(bytes.NewReader(data))
 	if err != nil || !slices.Contains(supportedFormats, format) {
-		return 0, apperror.ErrUnsupportedImage
+		return header{}, apperror.ErrUnsupportedImage
 	}
-	pixelCount = int64(header.Width) * int64(header.Height)
+	pixelCount := int64(config.Width) * int64(config.Height)
 	if pixelCount > maxPixelCount {
-		return 0, apperror.ErrImageTooLarge
+		return header{}, apperror.ErrImageTooLarge
 	}
 	// The decoder reads every frame of an animation, so pixelCount would not bound its memory.
 	metadata, _, err := autometa.Load(bytes.NewReader(data))
 	if err != nil || metadata == nil || metadata.HasFrames || pixelCount == 0 {
-		return 0, apperror.ErrUnsupportedImage
+		return header{}, apperror.ErrUnsupportedImage
 	}
-	return pixelCount, nil
+	_, exifErr := metadata.Exif()
+	return header{pixelCount: pixelCount, hasDamagedEXIF: exifErr != nil}, nil
 }
 
 // decodeSquare returns the centre of data, upright, in sRGB, and on white where it is transparent.
-func decodeSquare(data []byte, maxSide int) (image.Image, error) {
-	// Without the Backends option, imaging passes a file that it cannot decode to ImageMagick.
-	picture, err := imaging.Decode(bytes.NewReader(data), imaging.Backends(imaging.GO_IMAGE))
+func decodeSquare(data []byte, header header, maxSide int) (image.Image, error) {
+	picture, err := imaging.Decode(bytes.NewReader(data),
+		// By default imaging passes a file that it cannot decode to ImageMagick.
+		imaging.Backends(imaging.GO_IMAGE),
+		imaging.AutoOrientation(!header.hasDamagedEXIF))
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", apperror.ErrUnsupportedImage, err)
 	}

@@ -85,16 +85,16 @@ func (s *Store) Save(ctx context.Context, upload io.Reader) (uuid.UUID, error) {
 }
 
 func (s *Store) decodeWithinBudget(ctx context.Context, data []byte) (image.Image, error) {
-	pixelCount, err := validateHeader(data)
+	header, err := readHeader(data)
 	if err != nil {
 		return nil, err
 	}
-	weight := max(pixelCount, maxPixelCount/maxConcurrentDecodes)
+	weight := max(header.pixelCount, maxPixelCount/maxConcurrentDecodes)
 	if err := s.pixelBudget.Acquire(ctx, weight); err != nil {
 		return nil, fmt.Errorf("wait for decoder: %w", err)
 	}
 	defer s.pixelBudget.Release(weight)
-	return decodeSquare(data, profileSidePixels)
+	return decodeSquare(data, header, profileSidePixels)
 }
 
 func (s *Store) writeJPEG(name string, picture image.Image) error {

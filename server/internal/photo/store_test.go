@@ -109,6 +109,13 @@ func TestSaveTurnsPhotoUpright(t *testing.T) {
 	assertColor(t, blue, picture.At(10, 90))
 }
 
+func TestSaveAcceptsDamagedEXIF(t *testing.T) {
+	upload := addClockwiseRotation(encodeJPEG(t, drawHalves(100, 100)))
+	upload = bytes.Replace(upload, []byte("MM\x00\x2a"), []byte("????"), 1)
+
+	assertColor(t, red, saveAndDecode(t, upload, photo.SizeProfile).At(10, 90))
+}
+
 func TestSaveStripsMetadata(t *testing.T) {
 	stored := saveAndRead(t, addClockwiseRotation(encodeJPEG(t, drawHalves(100, 100))), photo.SizeProfile)
 

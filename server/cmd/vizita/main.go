@@ -20,7 +20,7 @@ func main() {
 	err := newRootCommand().ExecuteContext(ctx)
 	stop()
 	if err != nil {
-		fmt.Fprintln(os.Stderr, "vizita:", err)
+		fmt.Fprintln(os.Stderr, "vizita:", escapeLines(err.Error()))
 		os.Exit(1)
 	}
 }
@@ -32,8 +32,21 @@ func newRootCommand() *cobra.Command {
 		SilenceErrors: true,
 		SilenceUsage:  true,
 	}
-	root.AddCommand(newMigrateCommand(), newServeCommand())
+	root.AddCommand(newMigrateCommand(), newServeCommand(), newProvidersCommand(), newReportsCommand())
 	return root
+}
+
+// newGroupCommand returns a command that only holds subcommands. It is runnable because cobra otherwise
+// answers a mistyped subcommand with the help text and exit code 0.
+func newGroupCommand(name, summary string, subcommands ...*cobra.Command) *cobra.Command {
+	group := &cobra.Command{
+		Use:   name,
+		Short: summary,
+		Args:  cobra.NoArgs,
+		RunE:  func(command *cobra.Command, _ []string) error { return command.Help() },
+	}
+	group.AddCommand(subcommands...)
+	return group
 }
 
 // connectConsole opens a pool without a statement timeout on DATABASE_URL.

@@ -110,7 +110,7 @@ func writeUpdate(ctx context.Context, tx pgx.Tx, current Listing, input Input, n
 	submitted := ReviewedFields{Name: input.Name, Title: input.Title, SpecialtyIDs: input.SpecialtyIDs}
 	applied := submitted
 	if current.Status == StatusPublished {
-		applied = current.getApprovedFields()
+		applied = current.GetApprovedFields()
 	}
 	batch := &pgx.Batch{}
 	batch.Queue(`

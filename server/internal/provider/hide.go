@@ -67,7 +67,7 @@ func hideLocked(
 		WHERE id = $1`,
 		current.ID, reason, now)
 	decision := Decision{
-		Action: actionHide, Reason: &reason, ReviewedFields: current.getApprovedFields(),
+		Action: actionHide, Reason: &reason, ReviewedFields: current.GetApprovedFields(),
 		DecidedBy: administrator, DecidedAt: now,
 	}
 	if err := applyDecision(ctx, tx, batch, current.ID, decision, notification.ProfileHidden); err != nil {

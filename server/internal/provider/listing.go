@@ -81,7 +81,8 @@ func lockListing(ctx context.Context, tx pgx.Tx, providerID uuid.UUID, now time.
 	return LoadListing(ctx, tx, providerID, now)
 }
 
-func (l Listing) getApprovedFields() ReviewedFields {
+// GetApprovedFields returns the values that are public while the profile is published.
+func (l Listing) GetApprovedFields() ReviewedFields {
 	return ReviewedFields{Name: l.Name, Title: l.Title, SpecialtyIDs: l.SpecialtyIDs}
 }
 
@@ -90,5 +91,5 @@ func (l Listing) getSubmittedFields() ReviewedFields {
 	if l.PendingChanges != nil {
 		return *l.PendingChanges
 	}
-	return l.getApprovedFields()
+	return l.GetApprovedFields()
 }

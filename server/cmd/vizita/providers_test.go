@@ -103,13 +103,15 @@ func TestProvidersPublishRecordsTheAdministrator(t *testing.T) {
 
 func TestProvidersHideListsAppointmentsAndFollowsTheAnswer(t *testing.T) {
 	for answer, expectedStatus := range map[string]string{"y\n": "hidden", "n\n": "published", "": "published"} {
-		store := fixture.NewStore(t)
-		providerID := createBookedProvider(store)
+		t.Run("answer "+answer, func(t *testing.T) {
+			store := fixture.NewStore(t)
+			providerID := createBookedProvider(store)
 
-		result := runConsole(t, store, answer, "providers", "hide", providerID.String(), "--reason", "Closed")
+			result := runConsole(t, store, answer, "providers", "hide", providerID.String(), "--reason", "Closed")
 
-		assert.Contains(t, result.stderr, "Faton Shala")
-		assert.Equal(t, expectedStatus, getProviderStatus(store, providerID), "answer %q", answer)
+			assert.Contains(t, result.stderr, "Faton Shala")
+			assert.Equal(t, expectedStatus, getProviderStatus(store, providerID))
+		})
 	}
 }
 

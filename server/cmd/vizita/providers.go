@@ -13,6 +13,7 @@ import (
 
 func newProvidersCommand() *cobra.Command {
 	return newGroupCommand("providers", "Import and review listings",
+		newImportCommand(),
 		newListProvidersCommand(),
 		newShowProviderCommand(),
 		newPublishCommand(),

@@ -10,6 +10,7 @@ import (
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/schedule"
+	"vizita.app/server/internal/summary"
 )
 
 const (
@@ -43,8 +44,10 @@ const (
 
 // Booking is an appointment that occupies a time in a provider's calendar.
 type Booking struct {
-	ID uuid.UUID
-	Venue
+	ID               uuid.UUID
+	Provider         summary.Provider
+	ClinicID         *uuid.UUID
+	ClinicName       *string
 	PatientUserID    *uuid.UUID
 	PatientName      *string
 	AttendeeName     *string
@@ -80,7 +83,8 @@ func (b *Booking) applyTime(now time.Time) {
 }
 
 const bookingColumns = `
-	id, provider_id, clinic_id, patient_user_id,
+	id,` + partyColumns + `,
+	patient_user_id,
 	coalesce(caller_name, (SELECT display_name FROM users WHERE id = patient_user_id)) AS patient_name,
 	attendee_name, contact_phone, source, service_id, service_name, price_eur::text, starts_at, ends_at,
 	note, status, cancellation_note, earlier_slot_alert, earlier_slot_start, created_at`
@@ -89,15 +93,10 @@ func selectBookings(
 	ctx context.Context, db database.Querier, actor access.Actor, now time.Time, clause string, args pgx.NamedArgs,
 ) ([]Booking, error) {
 	bookings, err := selectInScope[Booking](ctx, db, actor, now, "bookings", bookingColumns, clause, args)
-	if err != nil {
-		return nil, err
-	}
-	venues := make([]*Venue, len(bookings))
 	for index := range bookings {
 		bookings[index].applyTime(now)
-		venues[index] = &bookings[index].Venue
 	}
-	return bookings, loadVenues(ctx, db, venues...)
+	return bookings, err
 }
 
 func loadBooking(

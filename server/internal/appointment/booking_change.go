@@ -129,7 +129,7 @@ func moveBooking(
 	ctx context.Context, tx pgx.Tx, actor access.Actor, now time.Time, booking Booking, start time.Time,
 ) error {
 	slot, err := checkSlot(ctx, tx, actor, now, slotQuery{
-		providerID:      booking.ProviderID,
+		providerID:      booking.Provider.ID,
 		start:           start,
 		durationMinutes: booking.getDurationMinutes(),
 		movedBookingID:  booking.ID,
@@ -156,6 +156,6 @@ func moveBooking(
 		return err
 	}
 	return alertEarlierSlot(ctx, tx, now, freedSlot{
-		appointmentID: booking.ID, providerID: booking.ProviderID, start: booking.Start, end: booking.End,
+		appointmentID: booking.ID, providerID: booking.Provider.ID, start: booking.Start, end: booking.End,
 	})
 }

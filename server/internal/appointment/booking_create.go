@@ -187,9 +187,6 @@ func insertBooking(
 		return Booking{}, fmt.Errorf("insert booking: %w", mapOverlap(err))
 	}
 	booking.applyTime(now)
-	if err := loadVenues(ctx, tx, &booking.Venue); err != nil {
-		return Booking{}, err
-	}
 	return booking, notification.Record(ctx, tx, notification.Event{
 		Type: notification.BookingConfirmed, SubjectID: booking.ID, Origin: getOrigin(attempt.actor), OccurredAt: now,
 	})

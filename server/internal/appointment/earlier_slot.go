@@ -95,7 +95,7 @@ func dropStaleOffer(ctx context.Context, db database.Querier, actor access.Actor
 		return nil
 	}
 	_, err := checkSlot(ctx, db, actor, now, slotQuery{
-		providerID:      booking.ProviderID,
+		providerID:      booking.Provider.ID,
 		start:           *booking.EarlierSlotStart,
 		durationMinutes: booking.getDurationMinutes(),
 		movedBookingID:  booking.ID,

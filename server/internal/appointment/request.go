@@ -10,6 +10,7 @@ import (
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/localtime"
+	"vizita.app/server/internal/summary"
 )
 
 // RequestLifetime is how long a request stays pending.
@@ -29,8 +30,10 @@ const (
 
 // Request asks a provider to propose a time. It occupies no slot.
 type Request struct {
-	ID uuid.UUID
-	Venue
+	ID            uuid.UUID
+	Provider      summary.Provider
+	ClinicID      *uuid.UUID
+	ClinicName    *string
 	PatientUserID *uuid.UUID
 	PatientName   *string
 	AttendeeName  *string
@@ -81,7 +84,8 @@ const overlapCondition = `(
 )`
 
 const requestColumns = `
-	id, provider_id, clinic_id, patient_user_id,
+	id,` + partyColumns + `,
+	patient_user_id,
 	(SELECT display_name FROM users WHERE id = patient_user_id) AS patient_name,
 	attendee_name, contact_phone, from_date, to_date, part_of_day, reason, status,
 	proposed_start, proposed_end, provider_note, created_at,
@@ -91,19 +95,14 @@ func selectRequests(
 	ctx context.Context, db database.Querier, actor access.Actor, now time.Time, clause string, args pgx.NamedArgs,
 ) ([]Request, error) {
 	requests, err := selectInScope[Request](ctx, db, actor, now, "appointment_requests", requestColumns, clause, args)
-	if err != nil {
-		return nil, err
-	}
-	venues := make([]*Venue, len(requests))
 	for index := range requests {
 		request := &requests[index]
-		venues[index] = &request.Venue
 		request.HasOverlap = request.HasOverlap && actor.IsStaff()
 		if request.Status == RequestPending && !now.Before(request.ExpiresAt()) {
 			request.Status = RequestExpired
 		}
 	}
-	return requests, loadVenues(ctx, db, venues...)
+	return requests, err
 }
 
 func loadRequest(

@@ -176,7 +176,7 @@ func acceptRequest(ctx context.Context, tx pgx.Tx, now time.Time, request Reques
 		WHERE appointment_requests.id = @id AND providers.id = provider_id`,
 		pgx.StrictNamedArgs{
 			"id":            request.ID,
-			"provider_id":   request.ProviderID,
+			"provider_id":   request.Provider.ID,
 			"start":         start,
 			"date":          localtime.DateOf(start),
 			"start_minute":  int16(localtime.TimeOfDayOf(start)),
@@ -204,7 +204,7 @@ func cancelRequest(
 		WHERE id = $1
 		RETURNING provider_id, proposed_start, proposed_end, blocked_date_id`,
 		requestID, providerNote,
-	).Scan(&cancelled.ProviderID, &cancelled.ProposedStart, &cancelled.ProposedEnd, &blockID)
+	).Scan(&cancelled.Provider.ID, &cancelled.ProposedStart, &cancelled.ProposedEnd, &blockID)
 	if err != nil {
 		return nil, fmt.Errorf("cancel request %s: %w", requestID, err)
 	}
@@ -219,7 +219,7 @@ func cancelRequest(
 	}
 	return &freedSlot{
 		appointmentID: requestID,
-		providerID:    cancelled.ProviderID,
+		providerID:    cancelled.Provider.ID,
 		start:         *cancelled.ProposedStart,
 		end:           *cancelled.ProposedEnd,
 	}, nil

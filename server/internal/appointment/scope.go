@@ -12,6 +12,7 @@ import (
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/summary"
 )
 
 // Scope selects the bookings and requests that an actor may see: those whose Column equals ID.
@@ -34,6 +35,12 @@ func GetScope(actor access.Actor) Scope {
 
 // providerCondition applies the optional argument provider_id.
 const providerCondition = `provider_id = coalesce(@provider_id, provider_id)`
+
+// partyColumns are the provider and clinic of the row named appointment.
+const partyColumns = `
+	(SELECT ROW(` + summary.Columns + `) FROM providers WHERE id = appointment.provider_id) AS provider,
+	clinic_id,
+	(SELECT name FROM providers WHERE id = appointment.clinic_id) AS clinic_name`
 
 // selectInScope returns the rows of table that actor may see and that clause selects.
 // clause is a condition, with optional ORDER BY and LIMIT, over args and the argument now.

@@ -53,7 +53,7 @@ func (s *Service) ListRescheduleSlots(
 		fromDate = new(localtime.DateOf(now))
 	}
 	window := newWindow(actor, now, *fromDate, schedule.WindowDayCount)
-	calendar, err := loadBookableCalendar(ctx, s.pool, actor, booking.ProviderID, window, booking.ID)
+	calendar, err := loadBookableCalendar(ctx, s.pool, actor, booking.Provider.ID, window, booking.ID)
 	if err != nil {
 		return nil, err
 	}

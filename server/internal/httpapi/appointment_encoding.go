@@ -5,7 +5,7 @@ import "vizita.app/server/internal/appointment"
 func encodeBooking(booking appointment.Booking) Booking {
 	return Booking{
 		ID:               booking.ID,
-		ProviderID:       booking.ProviderID,
+		ProviderID:       booking.Provider.ID,
 		Provider:         encodeProviderSummary(booking.Provider),
 		ClinicID:         booking.ClinicID,
 		ClinicName:       booking.ClinicName,
@@ -33,7 +33,7 @@ func encodeBooking(booking appointment.Booking) Booking {
 func encodeRequest(request appointment.Request) AppointmentRequest {
 	return AppointmentRequest{
 		ID:               request.ID,
-		ProviderID:       request.ProviderID,
+		ProviderID:       request.Provider.ID,
 		Provider:         encodeProviderSummary(request.Provider),
 		ClinicID:         request.ClinicID,
 		ClinicName:       request.ClinicName,

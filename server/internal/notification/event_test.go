@@ -61,6 +61,14 @@ func (p *practice) createManagerInvitation(email string) uuid.UUID {
 		p.manager.ProviderID, email)
 }
 
+func (p *practice) createProviderInvitation(kind string, email *string) uuid.UUID {
+	return fixture.QueryValue[uuid.UUID](p.Store, `
+		INSERT INTO invitations (kind, clinic_id, provider_id, email)
+		VALUES ($1, $2, $3, $4)
+		RETURNING id`,
+		kind, p.manager.ProviderID, p.doctor.ProviderID, email)
+}
+
 // listRecorded returns "role type" for each notification.
 func (p *practice) listRecorded() []string {
 	p.t.Helper()

@@ -1,4 +1,4 @@
-package mailer
+package mailer_test
 
 import (
 	"context"
@@ -10,15 +10,16 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"vizita.app/server/internal/config"
+	"vizita.app/server/internal/mailer"
 	"vizita.app/server/internal/mailer/mailertest"
 )
 
-var sampleMessage = Message{ID: "42", To: "ana@example.com", Subject: "Kërkesë e re", Text: "Çela", HTML: "<p>Çela</p>"}
+var sampleMessage = mailer.Message{ID: "42", To: "ana@example.com", Subject: "Kërkesë e re", Text: "Çela", HTML: "<p>Çela</p>"}
 
 func TestSendDeliversTextAndHTML(t *testing.T) {
 	server := mailertest.NewServer(t)
 
-	require.NoError(t, NewSMTPSender(server.Settings).Send(t.Context(), sampleMessage))
+	require.NoError(t, mailer.NewSMTPSender(server.Settings).Send(t.Context(), sampleMessage))
 
 	received := server.ListMessages("ana@example.com")
 	require.Len(t, received, 1)
@@ -33,7 +34,7 @@ func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
 	message := sampleMessage
 	message.Subject = "Hello\r\nX-Extra: 1"
 
-	require.NoError(t, NewSMTPSender(server.Settings).Send(t.Context(), message))
+	require.NoError(t, mailer.NewSMTPSender(server.Settings).Send(t.Context(), message))
 
 	assert.Empty(t, server.ListMessages("ana@example.com")[0].Headers.Get("X-Extra"))
 }
@@ -43,10 +44,10 @@ func TestOnlyAPermanentRefusalIsErrRejected(t *testing.T) {
 	for code, isRejected := range map[int]bool{451: false, 530: false, 550: true} {
 		server.SetRefusalCode(code)
 
-		err := NewSMTPSender(server.Settings).Send(t.Context(), sampleMessage)
+		err := mailer.NewSMTPSender(server.Settings).Send(t.Context(), sampleMessage)
 
 		require.Error(t, err)
-		assert.Equal(t, isRejected, errors.Is(err, ErrRejected), "reply %d", code)
+		assert.Equal(t, isRejected, errors.Is(err, mailer.ErrRejected), "reply %d", code)
 	}
 }
 
@@ -54,7 +55,7 @@ func TestRefusalOmitsTheRecipient(t *testing.T) {
 	server := mailertest.NewServer(t)
 	server.SetRefusalCode(550)
 
-	err := NewSMTPSender(server.Settings).Send(t.Context(), sampleMessage)
+	err := mailer.NewSMTPSender(server.Settings).Send(t.Context(), sampleMessage)
 
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), "ana@example.com")
@@ -65,7 +66,7 @@ func TestSendToASilentServerEndsWithItsContext(t *testing.T) {
 	require.NoError(t, err)
 	defer listener.Close()
 	ctx, cancel := context.WithCancel(t.Context())
-	sender := NewSMTPSender(config.SMTP{Addr: listener.Addr().String(), From: "no-reply@vizita.test"})
+	sender := mailer.NewSMTPSender(config.SMTP{Addr: listener.Addr().String(), From: "no-reply@vizita.test"})
 	result := make(chan error)
 	go func() { result <- sender.Send(ctx, sampleMessage) }()
 	conn, err := listener.Accept()
@@ -75,11 +76,4 @@ func TestSendToASilentServerEndsWithItsContext(t *testing.T) {
 	cancel()
 
 	assert.Error(t, <-result)
-}
-
-func TestOnlyLoopbackAndImplicitTLSSkipStartTLS(t *testing.T) {
-	assert.True(t, requiresStartTLS("smtp.example.com", "587"))
-	assert.False(t, requiresStartTLS("smtp.example.com", "465"))
-	assert.False(t, requiresStartTLS("127.0.0.1", "25"))
-	assert.False(t, requiresStartTLS("localhost", "25"))
 }

@@ -18,6 +18,8 @@ import (
 	"vizita.app/server/internal/httpapi"
 )
 
+const loggedByteCount = 3000
+
 // Object is a JSON object.
 type Object = map[string]any
 
@@ -80,7 +82,8 @@ func (c *Client) Send(method, path string, body any) *Response {
 
 	response := &Response{Status: received.StatusCode, Header: received.Header, Body: content, t: t}
 	if response.Status == http.StatusInternalServerError {
-		t.Logf("%s %s gave 500; server log:\n%s", method, path, c.server.GetLogs())
+		logs := c.server.GetLogs()
+		t.Logf("%s %s gave 500; last log lines:\n%s", method, path, logs[max(len(logs)-loggedByteCount, 0):])
 	}
 	assert.NoError(t, validateResponse(request, response), "%s %s violates the contract", method, path)
 	return response
@@ -99,7 +102,8 @@ func encodeBody(t testing.TB, body any) io.Reader {
 	return bytes.NewReader(encoded)
 }
 
-var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
+// LoadContractRouter returns a router that finds the operation of a request in the contract.
+var LoadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	openapi3filter.RegisterBodyDecoder("text/html", openapi3filter.PlainBodyDecoder)
 	openapi3filter.RegisterBodyDecoder("image/jpeg", openapi3filter.FileBodyDecoder)
 	contract, err := httpapi.LoadContract()
@@ -110,7 +114,7 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 })
 
 func validateResponse(request *http.Request, response *Response) error {
-	router, err := loadContractRouter()
+	router, err := LoadContractRouter()
 	if err != nil {
 		return err
 	}

@@ -36,3 +36,8 @@ func (h *Handlers) ExportAccount(ctx context.Context, _ ExportAccountRequestObje
 	export, err := h.Accounts.ExportAccount(ctx, getActor(ctx))
 	return ExportAccount200JSONResponse(export), err
 }
+
+// DeleteAccount implements DELETE /me.
+func (h *Handlers) DeleteAccount(ctx context.Context, _ DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getActor(ctx))
+}

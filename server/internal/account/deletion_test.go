@@ -1,0 +1,147 @@
+package account_test
+
+import (
+	"os"
+	"path/filepath"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"vizita.app/server/internal/access"
+	"vizita.app/server/internal/apperror"
+	"vizita.app/server/internal/fixture"
+	"vizita.app/server/internal/photo"
+)
+
+func (h *harness) deleteAccount(actor access.Actor) {
+	h.t.Helper()
+	require.NoError(h.t, h.service.DeleteAccount(h.t.Context(), actor))
+}
+
+func (h *harness) getStatus(table string, id uuid.UUID) string {
+	return fixture.QueryValue[string](h.Store, "SELECT status FROM "+table+" WHERE id = $1", id)
+}
+
+func (h *harness) listNotificationTypes(actor access.Actor) []string {
+	return fixture.QueryValue[[]string](h.Store, `SELECT array_agg(type) FROM notifications WHERE membership_id = $1`, actor.MembershipID)
+}
+
+// createBookedProvider returns the owner of a provider, and a patient with a booking there tomorrow.
+func (h *harness) createBookedProvider() (owner, patient access.Actor, bookingID uuid.UUID) {
+	owner = h.CreateStaff(h.CreateProvider(fixture.Provider{}), fixture.User{})
+	patient = h.CreatePatient(fixture.User{Email: email, DisplayName: "Ana Gashi"})
+	bookingID = h.CreateBooking(fixture.Booking{
+		ProviderID: owner.ProviderID, PatientUserID: patient.UserID, Start: fixture.GetInstant(1, 10, 0),
+	})
+	return owner, patient, bookingID
+}
+
+func TestDeletionRevokesSessions(t *testing.T) {
+	h := newHarness(t)
+	patient := h.CreatePatient(fixture.User{})
+	token := h.issueToken(patient)
+
+	h.deleteAccount(patient)
+
+	assert.ErrorIs(t, h.authenticate(token), apperror.ErrUnauthorized)
+}
+
+func TestDeletionCancelsFutureBookingsAndNotifiesTheProvider(t *testing.T) {
+	h := newHarness(t)
+	owner, patient, bookingID := h.createBookedProvider()
+
+	h.deleteAccount(patient)
+
+	assert.Equal(t, "cancelledByPatient", h.getStatus("bookings", bookingID))
+	assert.Equal(t, []string{"bookingCancelled"}, h.listNotificationTypes(owner))
+}
+
+func TestDeletionLeavesNoPersonalTextInAnyTable(t *testing.T) {
+	h := newHarness(t)
+	owner, patient, bookingID := h.createBookedProvider()
+	h.CreateRequest(fixture.Request{ProviderID: owner.ProviderID, PatientUserID: patient.UserID})
+	h.Exec(`UPDATE bookings SET note = 'Toothache', attendee_name = 'Dren Gashi', contact_phone = '+38349123456' WHERE id = $1`, bookingID)
+	h.Exec(`
+		INSERT INTO reports (provider_id, reporter_user_id, reason, details, created_at)
+		VALUES ($1, $2, 'other', 'Toothache', $3)`,
+		owner.ProviderID, patient.UserID, fixture.Now)
+	h.Exec(`INSERT INTO invitations (kind, provider_id, email) VALUES ('ownership', $1, $2)`, owner.ProviderID, email)
+	h.requestCode()
+
+	h.deleteAccount(patient)
+
+	dump := fixture.QueryValue[string](h.Store, `SELECT schema_to_xml('public', false, false, '')::text`)
+	for _, text := range []string{email, "Gashi", "Toothache", "+38349123456", patient.UserID.String()} {
+		assert.NotContains(t, dump, text)
+	}
+}
+
+func TestDeletionHidesTheOwnedProfileAndNotifiesItsPatients(t *testing.T) {
+	h := newHarness(t)
+	owner, patient, bookingID := h.createBookedProvider()
+
+	h.deleteAccount(owner)
+
+	assert.Equal(t, "hidden", h.getStatus("providers", owner.ProviderID))
+	assert.Equal(t, "cancelledByProvider", h.getStatus("bookings", bookingID))
+	assert.Equal(t, []string{"bookingCancelled"}, h.listNotificationTypes(patient))
+}
+
+func TestDeletionRemovesPhotoFiles(t *testing.T) {
+	h := newHarness(t)
+	owner, photoID := h.CreateStaff(h.CreateProvider(fixture.Provider{}), fixture.User{}), uuid.New()
+	h.Exec(`UPDATE providers SET photo_id = $1`, photoID)
+	path := filepath.Join(h.uploadDirectory, photo.FormatName(photoID, photo.SizeCard))
+	require.NoError(t, os.WriteFile(path, nil, 0o600))
+
+	h.deleteAccount(owner)
+
+	assert.NoFileExists(t, path)
+}
+
+func TestClinicWithAnotherManagerStaysPublished(t *testing.T) {
+	h := newHarness(t)
+	clinicID := h.CreateProvider(fixture.Provider{Kind: "clinic"})
+	h.CreateStaff(clinicID, fixture.User{})
+
+	h.deleteAccount(h.CreateStaff(clinicID, fixture.User{}))
+
+	assert.Equal(t, "published", h.getStatus("providers", clinicID))
+}
+
+func TestClinicIsHiddenWhenAllManagersDeleteAtOnce(t *testing.T) {
+	h := newHarness(t)
+	clinicID := h.CreateProvider(fixture.Provider{Kind: "clinic"})
+	managers := make(chan access.Actor, 3)
+	for range 3 {
+		managers <- h.CreateStaff(clinicID, fixture.User{})
+	}
+
+	outcomes := countOutcomes(3, func() error { return h.service.DeleteAccount(t.Context(), <-managers) })
+
+	require.Equal(t, map[string]int{"ok": 3}, outcomes)
+	assert.Equal(t, "hidden", h.getStatus("providers", clinicID))
+}
+
+func TestProfileWithoutAnOwnerIsHiddenWithItsClinic(t *testing.T) {
+	h := newHarness(t)
+	clinicID := h.CreateProvider(fixture.Provider{Kind: "clinic"})
+	professionalID := h.CreateProvider(fixture.Provider{ClinicID: &clinicID})
+
+	h.deleteAccount(h.CreateStaff(clinicID, fixture.User{}))
+
+	assert.Equal(t, "hidden", h.getStatus("providers", professionalID))
+}
+
+func TestProfessionalWithAnOwnerOutlivesTheirClinic(t *testing.T) {
+	h := newHarness(t)
+	clinicID := h.CreateProvider(fixture.Provider{Kind: "clinic"})
+	owner := h.CreateStaff(h.CreateProvider(fixture.Provider{ClinicID: &clinicID}), fixture.User{})
+
+	h.deleteAccount(h.CreateStaff(clinicID, fixture.User{}))
+
+	assert.Equal(t, "published", h.getStatus("providers", owner.ProviderID))
+	assert.Zero(t, h.countRows("providers WHERE clinic_id IS NOT NULL"))
+}

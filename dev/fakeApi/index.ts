@@ -1,0 +1,26 @@
+import {addAccountRoutes} from './accountRoutes';
+import {addAppointmentRoutes} from './appointmentRoutes';
+import {addDirectoryRoutes} from './directoryRoutes';
+import {FakeApi} from './FakeApi';
+import {addNotificationRoutes} from './notificationRoutes';
+import type {FakeState} from './state';
+
+export * from './builders';
+export * from './FakeApi';
+export * from './state';
+
+export function createFakeApi(records: Partial<FakeState> = {}) {
+  const state: FakeState = {
+    providers: [],
+    sessions: [],
+    bookings: [],
+    requests: [],
+    ...records,
+  };
+  const api = new FakeApi();
+  addDirectoryRoutes(api, state);
+  addAccountRoutes(api, state);
+  addAppointmentRoutes(api, state);
+  addNotificationRoutes(api);
+  return Object.assign(api, {state});
+}

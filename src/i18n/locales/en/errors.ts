@@ -1,0 +1,66 @@
+import type {ApiErrorCode} from '../../../api/errors';
+import type {FieldErrorCode} from '../../../api/generated';
+
+export const errors = {
+  api: {
+    offline: 'Needs internet',
+    malformed_request: 'We couldn’t read that. Check what you entered.',
+    validation_failed: 'Check the details that you entered.',
+    unauthorized: 'Sign in again to continue.',
+    forbidden: 'This profile isn’t allowed to do that.',
+    not_found: 'This is no longer available.',
+    method_not_allowed: 'Update Vizita to do this.',
+    conflict: 'That time was just taken',
+    payload_too_large: 'That is too large to send.',
+    rate_limited: 'Too many attempts. Wait a while and try again.',
+    internal_error: 'Vizita is having a problem. Try again in a moment.',
+    unavailable: 'Vizita is briefly unavailable. Try again in a moment.',
+    invalid_credentials: 'That email and password don’t match.',
+    invalid_code: 'That code is wrong or has expired.',
+    email_taken: 'This email already has an account. Sign in instead.',
+    display_name_required: 'Enter your name to finish.',
+    idempotency_key_reused:
+      'Your earlier attempt went through. Check your appointments.',
+    slot_not_offered: 'That time is no longer offered. Pick another.',
+    bookings_disabled: 'Online booking is turned off here. Call instead.',
+    requests_disabled: 'Requests are turned off here. Call instead.',
+    booking_limit_reached:
+      'You already have 10 upcoming bookings. Cancel one to book another.',
+    request_limit_reached:
+      'You already have 3 pending requests. Wait for an answer or cancel one.',
+    cancellation_window_closed:
+      'Less than 2 hours remain, so this can’t be changed in the app. Please call.',
+    appointment_closed: 'This appointment has changed in the meantime.',
+    request_expired: 'This request has expired.',
+    profile_limit_reached: 'No more profiles can be added here.',
+    report_limit_reached: 'You’ve sent many reports today. Try again tomorrow.',
+    list_limit_reached: 'This list is full. Remove an item first.',
+    unsupported_image: 'Choose a JPEG, PNG or WebP photo.',
+    image_too_large: 'Choose a photo under 10 MB and 50 megapixels.',
+    already_linked: 'This professional is already linked to a clinic.',
+    already_member: 'This person already has access.',
+    already_invited: 'An invitation has already been sent.',
+    invitation_closed: 'This invitation is no longer valid.',
+    last_manager:
+      'A published clinic needs a manager. Invite another one first.',
+  } satisfies Record<ApiErrorCode, string>,
+  field: {
+    required: 'Fill this in.',
+    invalid: 'Check this value.',
+    unknown_field: 'Update Vizita to change this.',
+    too_short: 'This is too short.',
+    too_long: 'This is too long.',
+    too_few: 'Choose at least one.',
+    too_many: 'That is too many.',
+    out_of_range: 'This is outside the allowed range.',
+    invalid_email: 'Enter an email address like name@example.com.',
+    invalid_phone: 'Enter a Kosovo number, like 044 123 456.',
+    invalid_price: 'Enter a price like 15 or 15.50.',
+    incorrect_password: 'That password is wrong.',
+    outside_kosovo: 'The pin must be in Kosovo.',
+    end_before_start: 'The end must come after the start.',
+    overlapping: 'These hours overlap.',
+    in_past: 'This is in the past.',
+    duplicate: 'This is already in the list.',
+  } satisfies Record<FieldErrorCode, string>,
+} as const;

@@ -1,0 +1,6 @@
+/** The shape of an English resource with any strings: a missing or extra key fails the type check. */
+export type Translation<Resource> = {
+  [Key in keyof Resource]: Resource[Key] extends string
+    ? string
+    : Translation<Resource[Key]>;
+};

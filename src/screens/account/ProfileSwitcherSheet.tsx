@@ -1,0 +1,6 @@
+export function ProfileSwitcherSheet(_props: {
+  isOpen: boolean;
+  onClose(): void;
+}) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import {Header, Screen} from '../../components';
+
+export function InvitationsScreen() {
+  return <Screen header={<Header />}>{null}</Screen>;
+}

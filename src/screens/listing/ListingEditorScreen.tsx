@@ -1,0 +1,5 @@
+import {Header, Screen} from '../../components';
+
+export function ListingEditorScreen() {
+  return <Screen header={<Header />}>{null}</Screen>;
+}

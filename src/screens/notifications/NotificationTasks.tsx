@@ -1,0 +1,3 @@
+export function NotificationTasks() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import {Header, Screen} from '../../components';
+
+export function NotificationsScreen() {
+  return <Screen header={<Header />}>{null}</Screen>;
+}

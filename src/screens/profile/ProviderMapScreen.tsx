@@ -1,0 +1,5 @@
+import {Header, Screen} from '../../components';
+
+export function ProviderMapScreen() {
+  return <Screen header={<Header />}>{null}</Screen>;
+}

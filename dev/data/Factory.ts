@@ -1,6 +1,6 @@
 import {hashSync} from 'bcryptjs';
 import {addMinutes} from 'date-fns/addMinutes';
-import {createHash, randomUUID} from 'node:crypto';
+import {createHmac, randomUUID} from 'node:crypto';
 import type {ClientBase, QueryResultRow} from 'pg';
 import {testPassword} from './testLogins';
 import {getKosovoDate, toMinuteOfDay} from './time';
@@ -15,9 +15,12 @@ import type {
   UserOptions,
 } from './types';
 
-// The server's scheme, at bcrypt's lowest cost.
+// The scheme of server/internal/account/hashing.go, at bcrypt's lowest cost.
 const passwordHash = hashSync(
-  createHash('sha256').update(testPassword).digest('base64'),
+  createHmac('sha256', 'vizita password')
+    .update(testPassword)
+    .digest('base64')
+    .replace(/=$/, ''),
   4,
 );
 const contactPhone = '+38349000123';

@@ -18,6 +18,15 @@ const nativeOnlyPackages = [
   'react-native-localize',
 ];
 
+const intlApisMissingInHermes = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
 const devImports = {
   group: ['**/dev/**', '**/e2e/**'],
   message: 'Only tests may import from dev/ and e2e/.',
@@ -84,9 +93,21 @@ module.exports = {
             name => ({name, message: 'Hermes has no browser APIs.'}),
           ),
         ],
+        'no-restricted-properties': [
+          'error',
+          ...intlApisMissingInHermes.map(property => ({
+            object: 'Intl',
+            property,
+            message: 'Hermes lacks this API.',
+          })),
+        ],
         'no-restricted-imports': [
           'error',
           {
+            paths: ['date-fns', 'date-fns-tz'].map(name => ({
+              name,
+              message: 'Import a subpath: Metro does not tree-shake.',
+            })),
             patterns: [
               devImports,
               {group: nativeOnlyPackages, message: 'Use useDevice().'},

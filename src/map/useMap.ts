@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {
   Easing,
@@ -9,8 +9,14 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {type Camera, fitCamera, type Focus} from './camera';
-import type {Size} from './projection';
+import {
+  type Camera,
+  fitCamera,
+  type Focus,
+  panCamera,
+  toScreenPoint,
+} from './camera';
+import type {Point, Size} from './projection';
 import {getViewport, isSameViewport, type Viewport} from './viewport';
 
 /** What a child needs to position itself. It changes only with the layout. */
@@ -21,9 +27,12 @@ export type MapController = {
   view?: {frame: MapFrame; viewport: Viewport};
   handleLayout(event: LayoutChangeEvent): void;
   showFocus(focus: Focus): void;
+  /** Pans `point` out of the lower part of the map, which a footer can cover. */
+  revealPoint(point: Point): void;
 };
 
 const ANIMATION_DURATION_MS = 320;
+const UNCOVERED_HEIGHT_RATIO = 0.5;
 const EASING = Easing.out(Easing.cubic);
 
 /** Reanimated skips the animation when the system asks for reduced motion. */
@@ -71,19 +80,25 @@ export function useMap(initialFocus: Focus): MapController {
     setSize({width, height});
   };
 
-  const showFocus = useCallback(
-    (focus: Focus) => {
-      if (size) {
-        animateCamera(camera, fitCamera(focus, size));
-      }
-    },
-    [camera, size],
-  );
+  const showFocus = (focus: Focus) => {
+    if (size) {
+      animateCamera(camera, fitCamera(focus, size));
+    }
+  };
+
+  const revealPoint = (point: Point) => {
+    if (size) {
+      const {y} = toScreenPoint(point, camera.get(), size);
+      const offsetY = Math.min(size.height * UNCOVERED_HEIGHT_RATIO - y, 0);
+      animateCamera(camera, panCamera(camera.get(), {x: 0, y: offsetY}));
+    }
+  };
 
   const frame = useMemo(() => size && {camera, size}, [camera, size]);
   return {
     view: frame && viewport && {frame, viewport},
     handleLayout,
     showFocus,
+    revealPoint,
   };
 }

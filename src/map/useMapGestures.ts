@@ -13,7 +13,7 @@ import type {Point} from './projection';
 import {animateCamera, type MapFrame} from './useMap';
 
 /** Below a scroll view's touch slop, so that a map inside a form gets the drag. */
-export const PAN_ACTIVATION_DISTANCE = 6;
+const PAN_ACTIVATION_DISTANCE = 6;
 
 /** After a fling, the map travels as far as the finger would in this time. */
 const FLING_TRAVEL_SECONDS = 0.18;

@@ -1,4 +1,4 @@
-import {useColorScheme} from 'react-native';
+import {useTheme} from './useTheme';
 
 const lightMapColors = {
   land: '#F4F5EE',
@@ -16,8 +16,10 @@ const lightMapColors = {
   highwayCasing: '#EDC26B',
   label: '#37474F',
   minorLabel: '#55616A',
+  captionBackground: 'rgba(244, 245, 238, 0.75)',
   pin: '#007B8E',
   selectedPin: '#00505D',
+  onSelectedPin: '#FFFFFF',
   pinHalo: 'rgba(0, 123, 142, 0.22)',
   onPin: '#FFFFFF',
   userPosition: '#1A66D9',
@@ -42,8 +44,10 @@ const darkMapColors: MapColors = {
   highwayCasing: '#222A33',
   label: '#E1E6EA',
   minorLabel: '#B8C0C8',
+  captionBackground: 'rgba(34, 42, 51, 0.75)',
   pin: '#007B8E',
-  selectedPin: '#119FB3',
+  selectedPin: '#66D9E8',
+  onSelectedPin: '#10343B',
   pinHalo: 'rgba(102, 217, 232, 0.24)',
   onPin: '#FFFFFF',
   userPosition: '#5B9BFF',
@@ -51,5 +55,5 @@ const darkMapColors: MapColors = {
 };
 
 export function useMapColors(): MapColors {
-  return useColorScheme() === 'dark' ? darkMapColors : lightMapColors;
+  return useTheme().isDark ? darkMapColors : lightMapColors;
 }

@@ -23,7 +23,7 @@ export interface Position {
 
 /** `timeout` also covers a device that cannot provide a position at all. */
 export type LocationResult =
-  | {status: 'granted'; position: Position}
+  | {status: 'granted'; position: Position; accuracyMeters?: number}
   | {status: 'denied'}
   | {status: 'timeout'};
 

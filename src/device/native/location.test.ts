@@ -24,12 +24,13 @@ function answerPermissionPrompt(
 test('returns a position with the coarse permission alone', async () => {
   answerPermissionPrompt('denied', 'granted');
   mockGetCurrentPosition.mockImplementation(onSuccess =>
-    onSuccess({coords: {latitude: 42.66, longitude: 21.16}}),
+    onSuccess({coords: {latitude: 42.66, longitude: 21.16, accuracy: 2000}}),
   );
 
   expect(await location.getCurrentPosition()).toEqual({
     status: 'granted',
     position: {lat: 42.66, lng: 21.16},
+    accuracyMeters: 2000,
   });
 });
 

@@ -25,6 +25,7 @@ function readPosition(precise: boolean): Promise<LocationResult> {
         resolve({
           status: 'granted',
           position: {lat: coords.latitude, lng: coords.longitude},
+          accuracyMeters: coords.accuracy,
         }),
       ({code}) =>
         resolve({status: code === permissionDeniedCode ? 'denied' : 'timeout'}),

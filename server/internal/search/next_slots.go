@@ -18,8 +18,6 @@ import (
 // noSlot is the start of a provider without a free slot. It sorts last.
 const noSlot = math.MaxInt64
 
-var availabilityDayCounts = map[Availability]localtime.Date{AvailableToday: 1, AvailableInThreeDays: 3}
-
 // nextSlots holds the next free slot of each provider for the current minute. Starts are in Unix seconds.
 // A search holds the read lock from its filters to its hits, so that they agree.
 type nextSlots struct {
@@ -74,9 +72,9 @@ func haveSameSlots(a, b time.Time) bool {
 
 func (n *nextSlots) computeAll(now time.Time) {
 	n.computedAt, n.window, n.deadlines = now, schedule.NewPatientWindow(now), nil
-	for availability, dayCount := range availabilityDayCounts {
-		midnight := (localtime.DateOf(now) + dayCount).At(localtime.StartOfDay)
-		n.deadlines = append(n.deadlines, deadline{availability: availability, start: midnight.Unix()})
+	for _, availability := range []Availability{AvailableToday, AvailableInThreeDays} {
+		end := availability.GetEnd(localtime.DateOf(now))
+		n.deadlines = append(n.deadlines, deadline{availability: availability, start: end.Unix()})
 	}
 	n.byStart, n.byAvailability = bitmapsByKey[int64]{}, bitmapsByKey[Availability]{}
 	for position := range n.calendars {

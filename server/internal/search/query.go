@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"vizita.app/server/internal/apperror"
+	"vizita.app/server/internal/localtime"
 	"vizita.app/server/internal/paging"
 )
 
@@ -31,6 +32,14 @@ const (
 	// AvailableInThreeDays covers today through the day after tomorrow.
 	AvailableInThreeDays Availability = "threeDays"
 )
+
+// GetEnd returns the first instant after the range that starts with today.
+func (a Availability) GetEnd(today localtime.Date) time.Time {
+	if a == AvailableInThreeDays {
+		return (today + 2).At(localtime.EndOfDay)
+	}
+	return today.At(localtime.EndOfDay)
+}
 
 // Location is a position in degrees.
 type Location struct {

@@ -139,7 +139,7 @@ var english = locale{
 	Footer:          "Replies to this email are not read. Vizita is not an emergency service: in an emergency, call 112.",
 	Privacy:         "Privacy notice",
 	CalendarSummary: "Appointment (Vizita)",
-	InstantFormat:   "%s %d %s %d at %s",
+	InstantFormat:   "%s %d %s %d at\u00a0%s",
 	Weekdays:        [7]string{"Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"},
 	Months: [12]string{
 		"January", "February", "March", "April", "May", "June",

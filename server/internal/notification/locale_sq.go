@@ -139,7 +139,7 @@ var albanian = locale{
 	Footer:          "Përgjigjet në këtë email nuk lexohen. Vizita nuk është shërbim emergjent: në rast urgjence, thirrni 112.",
 	Privacy:         "Njoftimi për privatësinë",
 	CalendarSummary: "Termin (Vizita)",
-	InstantFormat:   "%s, %d %s %d, ora %s",
+	InstantFormat:   "%s, %d %s %d, ora\u00a0%s",
 	Weekdays:        [7]string{"E diel", "E hënë", "E martë", "E mërkurë", "E enjte", "E premte", "E shtunë"},
 	Months: [12]string{
 		"janar", "shkurt", "mars", "prill", "maj", "qershor",

@@ -93,7 +93,7 @@ func TestMailUsesTheRecipientsLanguageAndKosovoTime(t *testing.T) {
 	message := p.sendToPatient(notification.BookingConfirmed)
 
 	assert.Equal(t, "Termini juaj u konfirmua", message.Subject)
-	assert.Contains(t, message.Text, "E enjte, 14 janar 2027, ora 10:00")
+	assert.Contains(t, message.Text, "E enjte, 14 janar 2027, ora\u00a010:00")
 }
 
 func TestNamesAreEscapedInHTML(t *testing.T) {

@@ -1,1 +1,50 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  bell_one: 'Notifications, {{count}} unread',
+  bell_other: 'Notifications, {{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  emptyTitle: 'No notifications yet',
+  emptyHint:
+    'Confirmations, changes and reminders for your appointments show up here.',
+  deletedPatient: 'Deleted account',
+  previousStart: 'Was {{time}}',
+  types: {
+    bookingConfirmed: 'Appointment confirmed',
+    bookingReceived: 'New booking',
+    bookingMoved: 'Appointment moved',
+    bookingCancelled: 'Appointment cancelled',
+    bookingReminder: 'Appointment reminder',
+    earlierSlot: 'An earlier time is free',
+    requestReceived: 'New request',
+    requestAccepted: 'Request accepted',
+    requestDeclined: 'Request declined',
+    requestCancelled: 'Request cancelled',
+    requestExpired: 'Request expired',
+    requestReminder: 'Appointment reminder',
+    addressChanged: 'The address has changed',
+    invitationReceived: 'Invitation from a clinic',
+    profilePublished: 'Profile published',
+    profileRejected: 'Profile needs changes',
+    profileHidden: 'Profile hidden',
+  },
+  reminders: {
+    channel: 'Appointment reminders',
+    dayBefore: 'Appointment tomorrow at {{time}}',
+    hoursBefore: 'Your appointment is at {{time}}',
+    body: 'Open Vizita to check that nothing has changed.',
+  },
+  permission: {
+    undetermined: {
+      title: 'Don’t miss your appointment',
+      description: 'Get a reminder 24 hours and 3 hours before.',
+      action: 'Turn on reminders',
+    },
+    denied: {
+      title: 'Notifications are off',
+      description:
+        'Allow them in your phone’s settings to get reminders here. Emails still arrive.',
+      action: 'Open settings',
+    },
+  },
+} as const;

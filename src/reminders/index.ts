@@ -1,0 +1,3 @@
+export {ReminderPermissionCard} from './ReminderPermissionCard';
+export {useNotificationPermission} from './useNotificationPermission';
+export {useReminderSync, useReminderTaps} from './useReminders';

@@ -2,6 +2,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 	"net/http"
@@ -17,6 +18,7 @@ import (
 	"vizita.app/server/internal/clock"
 	"vizita.app/server/internal/config"
 	"vizita.app/server/internal/httpapi"
+	"vizita.app/server/internal/job"
 	"vizita.app/server/internal/live"
 	"vizita.app/server/internal/mailer"
 	"vizita.app/server/internal/notification"
@@ -39,6 +41,7 @@ type App struct {
 	Router   http.Handler
 	Handlers *httpapi.Handlers
 	Outbox   *notification.Outbox
+	Jobs     *job.Scheduler
 }
 
 // New assembles an instance. Its workers do not run before Run.
@@ -51,25 +54,32 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 	photos := photo.NewStore(settings.UploadDirectory)
 	accounts := account.NewService(pool, clock, dependencies.Sender, photos, settings.JWTSecret)
 	handlers := &httpapi.Handlers{
-		Pool:          pool,
-		Catalog:       catalog,
-		Accounts:      accounts,
-		Agendas:       agenda.NewService(pool, clock),
-		Appointments:  appointment.NewService(pool, clock),
-		Clinics:       clinic.NewService(pool, clock, catalog),
-		Live:          live.NewHub(pool, accounts, logger),
-		Notifications: notification.NewService(pool, clock),
-		Photos:        photos,
-		Providers:     provider.NewService(pool, clock, catalog, photos),
-		Schedules:     schedule.NewService(pool, clock),
-		Search:        search.NewService(pool, clock, catalog, logger),
+		Pool:           pool,
+		Catalog:        catalog,
+		PrivacyContact: cmp.Or(settings.PrivacyContact, settings.SMTP.From),
+		Accounts:       accounts,
+		Agendas:        agenda.NewService(pool, clock),
+		Appointments:   appointment.NewService(pool, clock),
+		Clinics:        clinic.NewService(pool, clock, catalog),
+		Live:           live.NewHub(pool, accounts, logger),
+		Notifications:  notification.NewService(pool, clock),
+		Photos:         photos,
+		Providers:      provider.NewService(pool, clock, catalog, photos),
+		Schedules:      schedule.NewService(pool, clock),
+		Search:         search.NewService(pool, clock, catalog, logger),
 	}
 	router, err := httpapi.NewRouter(handlers, settings, logger)
 	if err != nil {
 		return nil, err
 	}
 	outbox := notification.NewOutbox(pool, clock, dependencies.Sender, settings.PublicURL, logger)
-	return &App{Router: router, Handlers: handlers, Outbox: outbox}, nil
+	jobs := job.NewScheduler(pool, logger,
+		job.Job{Name: "close_appointments", Schedule: "@hourly", Run: handlers.Appointments.RunHourlyJob},
+		job.Job{Name: "record_reminders", Schedule: "* * * * *", Run: handlers.Notifications.RecordDueReminders},
+		job.Job{Name: "purge_notifications", Schedule: "@hourly", Run: handlers.Notifications.Purge},
+		job.Job{Name: "purge_credentials", Schedule: "@hourly", Run: accounts.PurgeExpired},
+	)
+	return &App{Router: router, Handlers: handlers, Outbox: outbox, Jobs: jobs}, nil
 }
 
 // Run runs the background workers until ctx ends.
@@ -78,5 +88,6 @@ func (a *App) Run(ctx context.Context) {
 	group.Go(func() { a.Handlers.Search.Run(ctx) })
 	group.Go(func() { a.Handlers.Live.Run(ctx) })
 	group.Go(func() { a.Outbox.Run(ctx) })
+	group.Go(func() { a.Jobs.Run(ctx) })
 	group.Wait()
 }

@@ -39,6 +39,8 @@ type Server struct {
 	JWTSecret       string `env:"JWT_SECRET,notEmpty"`
 	UploadDirectory string `env:"UPLOAD_DIRECTORY,notEmpty"`
 
+	// PrivacyContact names the operator in the privacy notice. It defaults to SMTP.From.
+	PrivacyContact string `env:"PRIVACY_CONTACT"`
 	// MetricsAddr is empty when metrics are not served.
 	MetricsAddr    string      `env:"METRICS_ADDR"`
 	TrustedProxies []IPNetwork `env:"TRUSTED_PROXIES"`

@@ -22,8 +22,10 @@ import (
 type Handlers struct {
 	StrictServerInterface
 
-	Pool          *pgxpool.Pool
-	Catalog       *catalog.Catalog
+	Pool           *pgxpool.Pool
+	Catalog        *catalog.Catalog
+	PrivacyContact string
+
 	Accounts      *account.Service
 	Agendas       *agenda.Service
 	Appointments  *appointment.Service

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
+import {getErrorCode} from '../api';
 import {spacing} from '../theme';
 import {ErrorState} from './EmptyState';
 import {ErrorNotice} from './Notice';
@@ -22,6 +23,8 @@ interface PagedListProps<Item> {
   renderItem: ListRenderItem<Item>;
   empty: ReactElement;
   skeleton?: ReactElement;
+  /** Replaces the error state when the first page fails for lack of a connection. */
+  offlineState?: ReactElement;
   header?: ReactNode;
   /** Replaces the notice about stale content. */
   notice?: ReactNode;
@@ -31,6 +34,8 @@ interface PagedListProps<Item> {
   ref?: Ref<FlatList<Item>>;
 }
 
+const pageSize = 20;
+
 const getItemKey = (item: {id: string}) => item.id;
 
 /** A list with every state: skeleton, empty, error, stale, pull to refresh and the next page. */
@@ -39,6 +44,7 @@ export function PagedList<Item extends {id: string}>({
   items,
   empty,
   skeleton = <CardListSkeleton />,
+  offlineState,
   header,
   notice,
   footer,
@@ -57,6 +63,9 @@ export function PagedList<Item extends {id: string}>({
     if (hasContent) {
       return empty;
     }
+    if (offlineState && !query.isFetching && getErrorCode(query.error) === 'offline') {
+ return offlineState;
+}
     return query.error && !query.isFetching ? (
       <ErrorState error={query.error} onRetry={query.refetch} />
     ) : (
@@ -77,6 +86,7 @@ export function PagedList<Item extends {id: string}>({
       data={items}
       keyExtractor={getItemKey}
       refreshControl={refreshControl}
+      initialNumToRender={pageSize}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}
       keyboardDismissMode="on-drag"

@@ -1,4 +1,46 @@
 import type {Translation} from '../../types';
 import type {profile as english} from '../en/profile';
 
-export const profile: Translation<typeof english> = {};
+export const profile: Translation<typeof english> = {
+openNow: 'Hapur tani',
+closes: 'mbyllet {{time}}',
+opens: 'hapet {{time}}',
+atTime: 'në {{time}}',
+services: 'Shërbimet',
+professionals: 'Stafi mjekësor',
+clinic: 'Punon te',
+openingHours: 'Orari i punës',
+noHours: 'Orari nuk është shënuar. Telefononi para se të shkoni.',
+about: 'Përshkrimi',
+tapToCall: 'Prekni për të telefonuar',
+save: 'Ruaj',
+unsave: 'Hiq nga të ruajturit',
+share: 'Shpërndaj',
+sharedFrom: 'Gjetur në Vizita',
+request: 'Kërko termin',
+requestSignInReason: 'për të kërkuar termin te {{name}}',
+book: 'Rezervo termin',
+callToBook: 'Telefono për termin',
+unlisted: {
+title: 'Ky profil nuk është më i listuar',
+hint: 'Mund të jetë mbyllur ose zhvendosur.',
+action: 'Gjej një mjek tjetër',
+},
+report: {
+title: 'Raporto këtë profil',
+signInReason: 'për ta raportuar këtë profil',
+question: 'Çfarë nuk është në rregull?',
+reasons: {
+wrongDetails: 'Telefon, adresë ose orar i gabuar',
+closed: 'Është mbyllur',
+duplicate: 'Është listuar dy herë',
+notLicensed: 'Nuk ka licencë',
+inappropriate: 'Përmbajtje e papërshtatshme',
+other: 'Diçka tjetër',
+},
+details: 'Hollësi',
+detailsHint: 'Këtë e sheh vetëm Vizita. Mos shënoni të dhëna shëndetësore.',
+send: 'Dërgo raportimin',
+sent: 'Faleminderit. Do ta shqyrtojmë.',
+},
+};

@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Provider, ProviderCard} from '../../api';
+import {Button, ButtonRow, Card, ProviderAvatar, Text, useDirections} from '../../components';
+import {useLinks} from '../../hooks/useLinks';
+import {useNow} from '../../hooks/useNow';
+import {useFormat} from '../../i18n/format';
+import {spacing} from '../../theme';
+import {getToday, toLocalDate, toLocalTime} from '../../utils/time';
+import {useProviderSubtitle} from './useProviderSubtitle';
+
+/** Shows nothing once the change that the server predicted has passed, as on a stored profile. */
+function OpenStatus({provider: {openUntil, opensAt}}: {provider: Provider}) {
+  const {t} = useTranslation();
+  const {formatInlineDateTime} = useFormat();
+  const now = useNow();
+  const nextChange = openUntil ?? opensAt;
+  if (!nextChange || Date.parse(nextChange) <= now) {
+    return null;
+  }
+
+  const time = toLocalDate(nextChange) === getToday() ? t('profile.atTime', {time: toLocalTime(nextChange)}) : formatInlineDateTime(nextChange);
+  return (
+    <Text variant="small" color="secondary">
+      <Text variant="small" weight="medium" color={openUntil ? 'success' : 'warning'}>
+        {t(openUntil ? 'profile.openNow' : 'common.calendar.closed')}
+      </Text>
+      {' · '}
+      {t(openUntil ? 'profile.closes' : 'profile.opens', {time})}
+    </Text>
+  );
+}
+
+/** Given only a search card, it has no languages, opening status or directions. */
+export function IdentityCard({provider}: {provider: Provider | ProviderCard}) {
+  const {t} = useTranslation();
+  const {dial} = useLinks();
+  const {openDirections, directionsDialog} = useDirections();
+  const subtitle = useProviderSubtitle(provider);
+  const profile = 'address' in provider ? provider : undefined;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <ProviderAvatar provider={provider} size={80} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading">{provider.name}</Text>
+          <Text variant="small" weight="medium" color="link">{subtitle}</Text>
+          {profile && profile.languages.length > 0 && (
+            <Text variant="small" color="secondary">
+              {profile.languages.map(language => t(`common.spokenLanguages.${language}`)).join(', ')}
+            </Text>
+          )}
+          {profile && <OpenStatus provider={profile} />}
+        </View>
+      </View>
+      <ButtonRow>
+        <Button compact variant="tonal" icon="phone" label={t('common.actions.call')} onPress={() => dial(provider.phone)} />
+        <Button compact variant="tonal" icon="directions" label={t('common.actions.directions')} disabled={!profile} onPress={() => profile && openDirections(profile)} />
+      </ButtonRow>
+      {directionsDialog}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.margin},
+  identity: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  texts: {flex: 1, gap: 1},
+});

@@ -10,6 +10,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import {ApiUrlContext} from './api/ApiUrlContext';
 import {ErrorBoundary, ToastHost} from './components';
 import {DeviceProvider} from './device';
+import {LiveProvider} from './live';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {AppRuntime} from './startApp';
 import {historyCleared} from './store/actions';
@@ -36,7 +37,9 @@ export function AppProviders({
               <StoreProvider store={runtime.store}>
                 <I18nextProvider i18n={runtime.i18n}>
                   <ThemeProvider theme={paperTheme}>
-                    {children}
+                    <LiveProvider openSocket={runtime.openSocket}>
+                      {children}
+                    </LiveProvider>
                     <ToastHost />
                   </ThemeProvider>
                 </I18nextProvider>

@@ -6,6 +6,7 @@ import type {DeviceServices} from './device';
 import {chooseLanguage, createI18n} from './i18n/createI18n';
 import {loadStoredState, persistState} from './store/persistence';
 import {selectPreferredLanguage} from './store/preferencesSlice';
+import type {OpenSocket} from './live';
 import {selectIsOnline} from './store/connectivitySlice';
 import {createStore, type AppStore} from './store/store';
 
@@ -14,6 +15,7 @@ export interface AppDependencies {
   /** Without a trailing slash. */
   apiUrl: string;
   apiAdapter?: AxiosAdapter;
+  openSocket?: OpenSocket;
 }
 
 export interface AppRuntime extends AppDependencies {

@@ -2,6 +2,7 @@ import {addAccountRoutes} from './accountRoutes';
 import {addAppointmentRoutes} from './appointmentRoutes';
 import {addDirectoryRoutes} from './directoryRoutes';
 import {FakeApi} from './FakeApi';
+import {FakeLiveServer} from './FakeLiveServer';
 import {addNotificationRoutes} from './notificationRoutes';
 import type {FakeState} from './state';
 
@@ -22,5 +23,5 @@ export function createFakeApi(records: Partial<FakeState> = {}) {
   addAccountRoutes(api, state);
   addAppointmentRoutes(api, state);
   addNotificationRoutes(api);
-  return Object.assign(api, {state});
+  return Object.assign(api, {state, live: new FakeLiveServer()});
 }

@@ -33,13 +33,13 @@ const sendRequest: BaseQueryFn<HttpRequest, unknown, ApiError> = async (
       data: body,
       signal,
       headers: {
-        ...headers,
         ...(isUpload && {'Content-Type': 'multipart/form-data'}),
         ...(token && {Authorization: `Bearer ${token}`}),
         ...(token &&
           !accountPath.test(request.url) && {
             'X-Membership-Id': activeMembershipId,
           }),
+        ...headers,
       },
     });
     return {data: response.data};

@@ -8,6 +8,7 @@ import {
   type ListAffectedBookingsApiArg,
   type ListBookingsApiArg,
   type ListRequestsApiArg,
+  type Listing,
   type NotificationList,
   type ProviderCardList,
   type SearchProvidersApiArg,
@@ -51,7 +52,6 @@ const taggedApi = generatedApi.enhanceEndpoints({
     getListing: provide('Listing'),
     createProvider: listingWrite,
     updateProvider: listingWrite,
-    uploadPhoto: listingWrite,
     deletePhoto: listingWrite,
 
     listSlots: provide('Slots'),
@@ -124,6 +124,15 @@ function definePagedList(url: string, tagType: TagType) {
 /** The generated endpoints with their cache tags, plus one infinite query per paged list. */
 export const api = taggedApi.injectEndpoints({
   endpoints: build => ({
+    // The generated uploadPhoto takes a Blob, which React Native cannot send from a file.
+    uploadPhotoForm: build.mutation<Listing, {id: string; form: FormData}>({
+      ...listingWrite,
+      query: ({id, form}) => ({
+        url: `/providers/${id}/photo`,
+        method: 'PUT',
+        body: form,
+      }),
+    }),
     providerPages: build.infiniteQuery<
       ProviderCardList,
       WithoutPage<SearchProvidersApiArg>,

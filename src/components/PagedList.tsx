@@ -63,9 +63,13 @@ export function PagedList<Item extends {id: string}>({
     if (hasContent) {
       return empty;
     }
-    if (offlineState && !query.isFetching && getErrorCode(query.error) === 'offline') {
- return offlineState;
-}
+    if (
+      offlineState &&
+      !query.isFetching &&
+      getErrorCode(query.error) === 'offline'
+    ) {
+      return offlineState;
+    }
     return query.error && !query.isFetching ? (
       <ErrorState error={query.error} onRetry={query.refetch} />
     ) : (

@@ -54,6 +54,7 @@ async function startTestApp({
     device,
     apiUrl: 'http://127.0.0.1',
     apiAdapter: fakeApi.adapter,
+    openSocket: fakeApi.live.openSocket,
   });
   const {store} = runtime;
   stores.push(store);

@@ -1,5 +1,5 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {DefaultTheme as PaperTheme} from 'react-native-paper';
 import type {Theme} from './useTheme';
 
 export function createNavigationTheme({isDark, colors}: Theme) {
@@ -17,17 +17,18 @@ export function createNavigationTheme({isDark, colors}: Theme) {
 }
 
 export function createPaperTheme({isDark, colors}: Theme) {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: isDark,
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,
       surface: colors.card,
       surfaceVariant: colors.border,
       onSurface: colors.text,
+      onSurfaceVariant: colors.secondary,
       outlineVariant: colors.border,
       backdrop: colors.backdrop,
     },

@@ -16,7 +16,13 @@ export function AppointmentButtons({provider}: {provider: ProviderCard}) {
   const {id: providerId, name, requestsEnabled, bookingsEnabled} = provider;
 
   if (!requestsEnabled && !bookingsEnabled) {
-    return <Button icon="phone" label={t('profile.callToBook')} onPress={() => dial(provider.phone)} />;
+    return (
+      <Button
+        icon="phone"
+        label={t('profile.callToBook')}
+        onPress={() => dial(provider.phone)}
+      />
+    );
   }
   return (
     <>
@@ -27,10 +33,21 @@ export function AppointmentButtons({provider}: {provider: ProviderCard}) {
             variant={bookingsEnabled ? 'outlined' : 'filled'}
             label={t('profile.request')}
             disabled={!isOnline}
-            onPress={() => openAsPatient({name: 'RequestForm', params: {providerId}}, t('profile.requestSignInReason', {name}))}
+            onPress={() =>
+              openAsPatient(
+                {name: 'RequestForm', params: {providerId}},
+                t('profile.requestSignInReason', {name}),
+              )
+            }
           />
         )}
-        {bookingsEnabled && <Button label={t('profile.book')} disabled={!isOnline} onPress={() => navigation.navigate('SlotPicker', {providerId})} />}
+        {bookingsEnabled && (
+          <Button
+            label={t('profile.book')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('SlotPicker', {providerId})}
+          />
+        )}
       </ButtonRow>
     </>
   );

@@ -1,7 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Provider, ProviderCard} from '../../api';
-import {Button, ButtonRow, Card, ProviderAvatar, Text, useDirections} from '../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  ProviderAvatar,
+  Text,
+  useDirections,
+} from '../../components';
 import {useLinks} from '../../hooks/useLinks';
 import {useNow} from '../../hooks/useNow';
 import {useFormat} from '../../i18n/format';
@@ -19,10 +26,16 @@ function OpenStatus({provider: {openUntil, opensAt}}: {provider: Provider}) {
     return null;
   }
 
-  const time = toLocalDate(nextChange) === getToday() ? t('profile.atTime', {time: toLocalTime(nextChange)}) : formatInlineDateTime(nextChange);
+  const time =
+    toLocalDate(nextChange) === getToday()
+      ? t('profile.atTime', {time: toLocalTime(nextChange)})
+      : formatInlineDateTime(nextChange);
   return (
     <Text variant="small" color="secondary">
-      <Text variant="small" weight="medium" color={openUntil ? 'success' : 'warning'}>
+      <Text
+        variant="small"
+        weight="medium"
+        color={openUntil ? 'success' : 'warning'}>
         {t(openUntil ? 'profile.openNow' : 'common.calendar.closed')}
       </Text>
       {' · '}
@@ -44,19 +57,38 @@ export function IdentityCard({provider}: {provider: Provider | ProviderCard}) {
       <View style={styles.identity}>
         <ProviderAvatar provider={provider} size={80} />
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">{provider.name}</Text>
-          <Text variant="small" weight="medium" color="link">{subtitle}</Text>
+          <Text role="heading" variant="heading">
+            {provider.name}
+          </Text>
+          <Text variant="small" weight="medium" color="link">
+            {subtitle}
+          </Text>
           {profile && profile.languages.length > 0 && (
             <Text variant="small" color="secondary">
-              {profile.languages.map(language => t(`common.spokenLanguages.${language}`)).join(', ')}
+              {profile.languages
+                .map(language => t(`common.spokenLanguages.${language}`))
+                .join(', ')}
             </Text>
           )}
           {profile && <OpenStatus provider={profile} />}
         </View>
       </View>
       <ButtonRow>
-        <Button compact variant="tonal" icon="phone" label={t('common.actions.call')} onPress={() => dial(provider.phone)} />
-        <Button compact variant="tonal" icon="directions" label={t('common.actions.directions')} disabled={!profile} onPress={() => profile && openDirections(profile)} />
+        <Button
+          compact
+          variant="tonal"
+          icon="phone"
+          label={t('common.actions.call')}
+          onPress={() => dial(provider.phone)}
+        />
+        <Button
+          compact
+          variant="tonal"
+          icon="directions"
+          label={t('common.actions.directions')}
+          disabled={!profile}
+          onPress={() => profile && openDirections(profile)}
+        />
       </ButtonRow>
       {directionsDialog}
     </Card>

@@ -8,7 +8,13 @@ import {MapSnippet} from '../../map/MapSnippet';
 import {radii, spacing} from '../../theme';
 import {formatPhone, joinDetails} from '../../utils/text';
 
-export function LocationCard({provider, onOpenMap}: {provider: Provider; onOpenMap(): void}) {
+export function LocationCard({
+  provider,
+  onOpenMap,
+}: {
+  provider: Provider;
+  onOpenMap(): void;
+}) {
   const {t} = useTranslation();
   const {findCity} = useCatalog();
   const {dial} = useLinks();
@@ -22,11 +28,19 @@ export function LocationCard({provider, onOpenMap}: {provider: Provider; onOpenM
         <ListRow
           icon="map-marker-outline"
           title={provider.address}
-          description={joinDetails(findCity(provider.cityId)?.name, provider.pinApproximate && t('common.links.approximateTitle'))}
+          description={joinDetails(
+            findCity(provider.cityId)?.name,
+            provider.pinApproximate && t('common.links.approximateTitle'),
+          )}
           onPress={onOpenMap}
         />
         <Divider />
-        <ListRow icon="phone-outline" title={formatPhone(provider.phone)} description={t('profile.tapToCall')} onPress={() => dial(provider.phone)} />
+        <ListRow
+          icon="phone-outline"
+          title={formatPhone(provider.phone)}
+          description={t('profile.tapToCall')}
+          onPress={() => dial(provider.phone)}
+        />
       </View>
     </Card>
   );
@@ -34,6 +48,10 @@ export function LocationCard({provider, onOpenMap}: {provider: Provider; onOpenM
 
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0},
-  snippet: {overflow: 'hidden', borderTopLeftRadius: radii.card - 1, borderTopRightRadius: radii.card - 1},
+  snippet: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card - 1,
+    borderTopRightRadius: radii.card - 1,
+  },
   rows: {paddingHorizontal: spacing.margin, paddingVertical: spacing.tiny},
 });

@@ -6,7 +6,11 @@ import {useFormat} from '../../i18n/format';
 import {spacing} from '../../theme';
 import {getDateParts, getToday, weekdaysFromMonday} from '../../utils/time';
 
-export function OpeningHoursCard({weeklyHours}: {weeklyHours: WeeklyInterval[]}) {
+export function OpeningHoursCard({
+  weeklyHours,
+}: {
+  weeklyHours: WeeklyInterval[];
+}) {
   const {t} = useTranslation();
   const {formatWeekday} = useFormat();
   const currentWeekday = getDateParts(getToday()).weekday;
@@ -18,12 +22,19 @@ export function OpeningHoursCard({weeklyHours}: {weeklyHours: WeeklyInterval[]})
         <Text color="secondary">{t('profile.noHours')}</Text>
       ) : (
         weekdaysFromMonday.map(weekday => {
-          const ranges = weeklyHours.filter(interval => interval.weekday === weekday).map(({start, end}) => `${start}–${end}`);
+          const ranges = weeklyHours
+            .filter(interval => interval.weekday === weekday)
+            .map(({start, end}) => `${start}–${end}`);
           const weight = weekday === currentWeekday ? 'bold' : 'regular';
           return (
             <View accessible key={weekday} style={styles.row}>
-              <Text weight={weight} style={styles.weekday}>{formatWeekday(weekday)}</Text>
-              <Text weight={weight} color={ranges.length ? 'text' : 'secondary'} style={styles.ranges}>
+              <Text weight={weight} style={styles.weekday}>
+                {formatWeekday(weekday)}
+              </Text>
+              <Text
+                weight={weight}
+                color={ranges.length ? 'text' : 'secondary'}
+                style={styles.ranges}>
                 {ranges.join('\n') || t('common.calendar.closed')}
               </Text>
             </View>

@@ -17,7 +17,11 @@ interface ProfileContentProps {
 }
 
 /** The cards of a profile, as patients and its owner's preview show them. */
-export function ProfileContent({provider, notice, onBookService}: ProfileContentProps) {
+export function ProfileContent({
+  provider,
+  notice,
+  onBookService,
+}: ProfileContentProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {clinic, professionals, services, description} = provider;
@@ -26,10 +30,27 @@ export function ProfileContent({provider, notice, onBookService}: ProfileContent
     <>
       <IdentityCard provider={provider} />
       {notice}
-      {services.length > 0 && <ServicesCard services={services} onBook={onBookService} />}
-      {professionals.length > 0 && <LinkedProvidersCard title={t('profile.professionals')} providers={professionals} />}
-      <LocationCard provider={provider} onOpenMap={() => navigation.navigate('ProviderMap', {providerId: provider.id, provider})} />
-      {clinic && <LinkedProvidersCard title={t('profile.clinic')} providers={[clinic]} />}
+      {services.length > 0 && (
+        <ServicesCard services={services} onBook={onBookService} />
+      )}
+      {professionals.length > 0 && (
+        <LinkedProvidersCard
+          title={t('profile.professionals')}
+          providers={professionals}
+        />
+      )}
+      <LocationCard
+        provider={provider}
+        onOpenMap={() =>
+          navigation.navigate('ProviderMap', {
+            providerId: provider.id,
+            provider,
+          })
+        }
+      />
+      {clinic && (
+        <LinkedProvidersCard title={t('profile.clinic')} providers={[clinic]} />
+      )}
       <OpeningHoursCard weeklyHours={provider.weeklyHours} />
       {description !== '' && (
         <Card>

@@ -1,7 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getErrorCode} from '../../api';
-import {Button, Card, ErrorState, Header, Screen, ScrollContent, Skeleton, SkeletonBlock, SkeletonRow, StaleNotice, Text} from '../../components';
+import {
+  Button,
+  Card,
+  ErrorState,
+  Header,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRow,
+  StaleNotice,
+  Text,
+} from '../../components';
 import {useProvider} from '../../hooks/useProvider';
 import type {ScreenProps} from '../../navigation/types';
 import {useOpenAsPatient} from '../../navigation/useOpenAsPatient';
@@ -41,13 +53,20 @@ function ProfileFooter({providerId}: {providerId: string}) {
   const openAsPatient = useOpenAsPatient();
   return (
     <>
-      <Text centered variant="small" color="secondary">{t('common.disclaimer')}</Text>
+      <Text centered variant="small" color="secondary">
+        {t('common.disclaimer')}
+      </Text>
       <Button
         compact
         variant="text"
         icon="flag-outline"
         label={t('profile.report.title')}
-        onPress={() => openAsPatient({name: 'ReportListing', params: {providerId}}, t('profile.report.signInReason'))}
+        onPress={() =>
+          openAsPatient(
+            {name: 'ReportListing', params: {providerId}},
+            t('profile.report.signInReason'),
+          )
+        }
       />
     </>
   );
@@ -61,28 +80,43 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
   const isOnline = useIsOnline();
   const provider = query.currentData;
   const identity = provider ?? route.params.card;
-  const bookService = (serviceId: string) => navigation.navigate('SlotPicker', {providerId, serviceId});
+  const bookService = (serviceId: string) =>
+    navigation.navigate('SlotPicker', {providerId, serviceId});
 
   if (getErrorCode(query.error) === 'not_found') {
     return <UnlistedProvider providerId={providerId} />;
   }
   return (
-    <Screen header={<Header actions={provider && <ProfileActions provider={provider} />} />} footer={identity && <AppointmentButtons provider={identity} />}>
-      <ScrollContent {...scrollProps} testID="profile-scroll" onRefresh={query.refetch} contentContainerStyle={styles.content}>
+    <Screen
+      header={
+        <Header actions={provider && <ProfileActions provider={provider} />} />
+      }
+      footer={identity && <AppointmentButtons provider={identity} />}>
+      <ScrollContent
+        {...scrollProps}
+        testID="profile-scroll"
+        onRefresh={query.refetch}
+        contentContainerStyle={styles.content}>
         <View style={styles.headerExtension} />
         {provider ? (
           <>
             <ProfileContent
               provider={provider}
               notice={isOnline && <StaleNotice query={query} />}
-              onBookService={provider.bookingsEnabled && isOnline ? bookService : undefined}
+              onBookService={
+                provider.bookingsEnabled && isOnline ? bookService : undefined
+              }
             />
             <ProfileFooter providerId={providerId} />
           </>
         ) : (
           <>
             {identity && <IdentityCard provider={identity} />}
-            {query.error && !query.isFetching ? <ErrorState error={query.error} onRetry={query.refetch} /> : <ProfileSkeleton hasIdentity={identity !== undefined} />}
+            {query.error && !query.isFetching ? (
+              <ErrorState error={query.error} onRetry={query.refetch} />
+            ) : (
+              <ProfileSkeleton hasIdentity={identity !== undefined} />
+            )}
           </>
         )}
       </ScrollContent>
@@ -92,5 +126,12 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
 
 const useStyles = createStyles(({colors}) => ({
   content: {paddingTop: spacing.tiny},
-  headerExtension: {position: 'absolute', top: 0, right: 0, left: 0, height: 48, backgroundColor: colors.primary},
+  headerExtension: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: 48,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -2,7 +2,14 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Service} from '../../api';
-import {Card, Divider, Icon, SectionTitle, Text, Touchable} from '../../components';
+import {
+  Card,
+  Divider,
+  Icon,
+  SectionTitle,
+  Text,
+  Touchable,
+} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {minTouchSize, spacing} from '../../theme';
 
@@ -18,9 +25,13 @@ function ServiceDetails({service}: {service: Service}) {
     <>
       <Text style={styles.name}>
         {service.name}
-        <Text variant="small" color="secondary">{` · ${formatDuration(service.durationMin)}`}</Text>
+        <Text
+          variant="small"
+          color="secondary">{` · ${formatDuration(service.durationMin)}`}</Text>
       </Text>
-      {service.priceEur && <Text weight="medium">{formatPrice(service.priceEur)}</Text>}
+      {service.priceEur && (
+        <Text weight="medium">{formatPrice(service.priceEur)}</Text>
+      )}
     </>
   );
 }
@@ -34,7 +45,10 @@ export function ServicesCard({services, onBook}: ServicesCardProps) {
         <Fragment key={service.id}>
           {index > 0 && <Divider />}
           {onBook ? (
-            <Touchable role="button" onPress={() => onBook(service.id)} style={styles.row}>
+            <Touchable
+              role="button"
+              onPress={() => onBook(service.id)}
+              style={styles.row}>
               <ServiceDetails service={service} />
               <Icon name="chevron-right" color="secondary" />
             </Touchable>
@@ -51,6 +65,12 @@ export function ServicesCard({services, onBook}: ServicesCardProps) {
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingBottom: spacing.tiny},
-  row: {minHeight: minTouchSize + 2, flexDirection: 'row', alignItems: 'center', gap: spacing.small, paddingVertical: spacing.small},
+  row: {
+    minHeight: minTouchSize + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingVertical: spacing.small,
+  },
   name: {flex: 1},
 });

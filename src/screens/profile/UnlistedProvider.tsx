@@ -18,7 +18,15 @@ export function UnlistedProvider({providerId}: {providerId: string}) {
   return (
     <Screen header={<Header />}>
       <ScrollContent>
-        <EmptyState icon="account-off-outline" title={t('profile.unlisted.title')} hint={t('profile.unlisted.hint')} action={{label: t('profile.unlisted.action'), onPress: returnToSearch}} />
+        <EmptyState
+          icon="account-off-outline"
+          title={t('profile.unlisted.title')}
+          hint={t('profile.unlisted.hint')}
+          action={{
+            label: t('profile.unlisted.action'),
+            onPress: returnToSearch,
+          }}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -6,16 +6,16 @@ import {ReportListingScreen} from './ReportListingScreen';
 
 export type ProfileRoutes = {
   /** `card` shows until the profile loads. */
-Profile: {providerId: string; card?: ProviderCard};
-ReportListing: {providerId: string};
+  Profile: {providerId: string; card?: ProviderCard};
+  ReportListing: {providerId: string};
   /** `provider` saves a request, and lets an owner see an unpublished profile. */
-ProviderMap: {providerId: string; provider?: Provider};
+  ProviderMap: {providerId: string; provider?: Provider};
 };
 
 export const profileScreens = (
   <Stack.Group>
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="ProviderMap" component={ProviderMapScreen} />
-<Stack.Screen name="ReportListing" component={ReportListingScreen} />
+    <Stack.Screen name="ReportListing" component={ReportListingScreen} />
   </Stack.Group>
 );

@@ -1,5 +1,9 @@
 import {useRef} from 'react';
-import type {NativeScrollEvent, NativeSyntheticEvent, ScrollView} from 'react-native';
+import type {
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+} from 'react-native';
 import {useAppStore} from '../../store/hooks';
 import {profileScrolled, selectUiState} from '../../store/uiStateSlice';
 
@@ -8,10 +12,17 @@ export function useRestoredScroll(providerId: string) {
   const store = useAppStore();
   const ref = useRef<ScrollView>(null);
   const {lastScreen, scrollOffset} = selectUiState(store.getState());
-  const pendingOffset = useRef(lastScreen?.providerId === providerId ? scrollOffset : 0);
+  const pendingOffset = useRef(
+    lastScreen?.providerId === providerId ? scrollOffset : 0,
+  );
 
   function storeOffset(event: NativeSyntheticEvent<NativeScrollEvent>) {
-    store.dispatch(profileScrolled({scrollOffset: event.nativeEvent.contentOffset.y, savedAt: Date.now()}));
+    store.dispatch(
+      profileScrolled({
+        scrollOffset: event.nativeEvent.contentOffset.y,
+        savedAt: Date.now(),
+      }),
+    );
   }
 
   function restoreOffset() {

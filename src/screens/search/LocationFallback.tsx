@@ -20,8 +20,18 @@ export function LocationFallback({nearMe}: {nearMe: NearMe}) {
 
   return (
     <Card>
-      <Notice icon="crosshairs-off" message={t(`search.location.${nearMe.failure}`)} action={action} />
-      <PickerField label={t('search.location.pickCity')} icon="map-marker-outline" value="" options={cityOptions} onChange={nearMe.selectCity} />
+      <Notice
+        icon="crosshairs-off"
+        message={t(`search.location.${nearMe.failure}`)}
+        action={action}
+      />
+      <PickerField
+        label={t('search.location.pickCity')}
+        icon="map-marker-outline"
+        value=""
+        options={cityOptions}
+        onChange={nearMe.selectCity}
+      />
     </Card>
   );
 }

@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Button, Card, Icon, ListRow, SectionTitle} from '../../components';
-import {recentSearchesCleared, selectRecentSearches} from '../../store/historySlice';
+import {
+  recentSearchesCleared,
+  selectRecentSearches,
+} from '../../store/historySlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {filtersChanged} from '../../store/searchSlice';
 import {minTouchSize, spacing} from '../../theme';
@@ -23,17 +26,32 @@ export function RecentSearches() {
     <Card list>
       <View style={styles.heading}>
         <SectionTitle style={styles.title}>{t('search.recent')}</SectionTitle>
-        <Button compact variant="text" label={t('common.actions.clear')} onPress={() => dispatch(recentSearchesCleared())} />
+        <Button
+          compact
+          variant="text"
+          label={t('common.actions.clear')}
+          onPress={() => dispatch(recentSearchesCleared())}
+        />
       </View>
       {queries.map(query => (
-        <ListRow key={query} title={query} leading={<Icon name="history" color="secondary" />} onPress={() => repeatSearch(query)} style={styles.row} />
+        <ListRow
+          key={query}
+          title={query}
+          leading={<Icon name="history" color="secondary" />}
+          onPress={() => repeatSearch(query)}
+          style={styles.row}
+        />
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center', marginRight: -spacing.gap},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.gap,
+  },
   title: {flex: 1},
   row: {minHeight: minTouchSize},
 });

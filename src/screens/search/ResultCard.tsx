@@ -2,7 +2,15 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ProviderCard} from '../../api';
-import {Badge, Card, Divider, Icon, IconText, ProviderAvatar, Text} from '../../components';
+import {
+  Badge,
+  Card,
+  Divider,
+  Icon,
+  IconText,
+  ProviderAvatar,
+  Text,
+} from '../../components';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useFormat} from '../../i18n/format';
 import {spacing} from '../../theme';
@@ -15,15 +23,27 @@ function Availability({provider, isStored}: Omit<ResultCardProps, 'onPress'>) {
   const {nextSlotStart, requestsEnabled, bookingsEnabled} = provider;
 
   if (bookingsEnabled && isStored) {
-    return <IconText icon="calendar-check-outline" weight="medium">{t('search.card.online')}</IconText>;
+    return (
+      <IconText icon="calendar-check-outline" weight="medium">
+        {t('search.card.online')}
+      </IconText>
+    );
   }
   if (nextSlotStart) {
-    return <IconText icon="clock-outline" color="success" weight="medium">{formatShortDateTime(nextSlotStart)}</IconText>;
+    return (
+      <IconText icon="clock-outline" color="success" weight="medium">
+        {formatShortDateTime(nextSlotStart)}
+      </IconText>
+    );
   }
   return requestsEnabled ? (
-    <IconText icon="message-text-outline" weight="medium">{t('search.card.byRequest')}</IconText>
+    <IconText icon="message-text-outline" weight="medium">
+      {t('search.card.byRequest')}
+    </IconText>
   ) : (
-    <IconText icon="phone-outline" weight="medium">{t(bookingsEnabled ? 'search.card.full' : 'search.card.byPhone')}</IconText>
+    <IconText icon="phone-outline" weight="medium">
+      {t(bookingsEnabled ? 'search.card.full' : 'search.card.byPhone')}
+    </IconText>
   );
 }
 
@@ -34,7 +54,11 @@ interface ResultCardProps {
   onPress(provider: ProviderCard): void;
 }
 
-export const ResultCard = memo(function ResultCardContent({provider, isStored, onPress}: ResultCardProps) {
+export const ResultCard = memo(function ResultCardContent({
+  provider,
+  isStored,
+  onPress,
+}: ResultCardProps) {
   const {t} = useTranslation();
   const {findCity} = useCatalog();
   const {formatDistance} = useFormat();
@@ -42,14 +66,22 @@ export const ResultCard = memo(function ResultCardContent({provider, isStored, o
   const {distanceKm} = provider;
 
   return (
-    <Card testID="result-card" onPress={() => onPress(provider)} style={styles.card}>
+    <Card
+      testID="result-card"
+      onPress={() => onPress(provider)}
+      style={styles.card}>
       <View style={styles.identity}>
         <ProviderAvatar provider={provider} />
         <View style={styles.texts}>
           <Text weight="bold">{provider.name}</Text>
-          <Text variant="small" weight="medium" color="link" numberOfLines={2}>{subtitle}</Text>
+          <Text variant="small" weight="medium" color="link" numberOfLines={2}>
+            {subtitle}
+          </Text>
           <IconText icon="map-marker-outline">
-            {joinDetails(findCity(provider.cityId)?.name, distanceKm !== undefined && formatDistance(distanceKm))}
+            {joinDetails(
+              findCity(provider.cityId)?.name,
+              distanceKm !== undefined && formatDistance(distanceKm),
+            )}
           </IconText>
         </View>
         <Icon name="chevron-right" size={24} color="secondary" />
@@ -58,7 +90,9 @@ export const ResultCard = memo(function ResultCardContent({provider, isStored, o
       <View style={styles.footer}>
         <Availability provider={provider} isStored={isStored} />
         <View style={styles.badges}>
-          {provider.requestsEnabled && <Badge label={t('search.card.request')} />}
+          {provider.requestsEnabled && (
+            <Badge label={t('search.card.request')} />
+          )}
           {provider.bookingsEnabled && <Badge label={t('search.card.book')} />}
         </View>
       </View>
@@ -70,6 +104,13 @@ const styles = StyleSheet.create({
   card: {gap: 10, paddingVertical: 13},
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
   texts: {flex: 1},
-  footer: {minHeight: 24, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.tiny},
+  footer: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.tiny,
+  },
   badges: {flexDirection: 'row', gap: 6},
 });

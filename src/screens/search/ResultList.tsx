@@ -17,14 +17,20 @@ interface ResultListProps {
 }
 
 export function ResultList({results, onOpen, children}: ResultListProps) {
-  const {query, providers, isOffline, isStored, savedResult, resultKey} = results;
+  const {query, providers, isOffline, isStored, savedResult, resultKey} =
+    results;
   const listRef = useRef<FlatList<ProviderCard>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [resultKey]);
 
-  const renderCard = useCallback<ListRenderItem<ProviderCard>>(({item}) => <ResultCard provider={item} isStored={isStored} onPress={onOpen} />, [isStored, onOpen]);
+  const renderCard = useCallback<ListRenderItem<ProviderCard>>(
+    ({item}) => (
+      <ResultCard provider={item} isStored={isStored} onPress={onOpen} />
+    ),
+    [isStored, onOpen],
+  );
 
   return (
     <PagedList
@@ -35,12 +41,21 @@ export function ResultList({results, onOpen, children}: ResultListProps) {
       renderItem={renderCard}
       empty={<NoMatches />}
       offlineState={<NoSavedResults onRetry={query.refetch} />}
-      notice={isOffline && savedResult ? <SavedResultNotice result={savedResult} onRetry={query.refetch} /> : undefined}
+      notice={
+        isOffline && savedResult ? (
+          <SavedResultNotice result={savedResult} onRetry={query.refetch} />
+        ) : undefined
+      }
       header={
         <>
           {children}
           <SpecialtyChips />
-          {(!isOffline || savedResult) && <ResultSummary totalCount={results.totalCount} correctedQuery={results.correctedQuery} />}
+          {(!isOffline || savedResult) && (
+            <ResultSummary
+              totalCount={results.totalCount}
+              correctedQuery={results.correctedQuery}
+            />
+          )}
         </>
       }
     />

@@ -19,21 +19,40 @@ function MapStatus({results}: {results: SearchResults}) {
     return savedResult ? (
       <SavedResultNotice result={savedResult} onRetry={query.refetch} />
     ) : (
-      <Notice tone="warning" icon="cloud-off-outline" title={t('search.offline.emptyTitle')} />
+      <Notice
+        tone="warning"
+        icon="cloud-off-outline"
+        title={t('search.offline.emptyTitle')}
+      />
     );
   }
   if (query.error && !query.isFetching) {
     return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }
   if (totalCount === 0) {
-    return <Notice title={t('search.empty.title')} message={t('search.empty.hint')} />;
+    return (
+      <Notice
+        title={t('search.empty.title')}
+        message={t('search.empty.hint')}
+      />
+    );
   }
   if (totalCount === undefined) {
-    return <Notice message={t('common.states.loading')} icon="map-search-outline" />;
+    return (
+      <Notice message={t('common.states.loading')} icon="map-search-outline" />
+    );
   }
   return query.hasNextPage ? (
     <View style={styles.loadMore}>
-      <Chip icon="plus" label={t('search.loadMore', {shown: providers.length, total: totalCount})} loading={query.isFetching} onPress={query.fetchNextPage} />
+      <Chip
+        icon="plus"
+        label={t('search.loadMore', {
+          shown: providers.length,
+          total: totalCount,
+        })}
+        loading={query.isFetching}
+        onPress={query.fetchNextPage}
+      />
     </View>
   ) : null;
 }
@@ -47,10 +66,23 @@ interface ResultMapProps {
 
 export function ResultMap({results, onOpen, children}: ResultMapProps) {
   const {lat, lng} = useAppSelector(selectSearchFilters);
-  const userPosition = useMemo(() => (lat === undefined || lng === undefined ? undefined : {lat, lng}), [lat, lng]);
+  const userPosition = useMemo(
+    () => (lat === undefined || lng === undefined ? undefined : {lat, lng}),
+    [lat, lng],
+  );
 
   return (
-    <ResultsMap providers={results.providers} fitKey={results.resultKey ?? ''} userPosition={userPosition} renderProvider={provider => <ResultCard provider={provider} isStored={results.isStored} onPress={onOpen} />}>
+    <ResultsMap
+      providers={results.providers}
+      fitKey={results.resultKey ?? ''}
+      userPosition={userPosition}
+      renderProvider={provider => (
+        <ResultCard
+          provider={provider}
+          isStored={results.isStored}
+          onPress={onOpen}
+        />
+      )}>
       {children}
       <MapStatus results={results} />
     </ResultsMap>

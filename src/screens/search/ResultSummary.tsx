@@ -11,25 +11,39 @@ import {countSheetFilters, FilterSheet} from './FilterSheet';
 import type {SearchResults} from './useSearchResults';
 
 /** The result count, a corrected query, and the button for sorting and filtering. */
-export function ResultSummary({totalCount, correctedQuery}: Pick<SearchResults, 'totalCount' | 'correctedQuery'>) {
+export function ResultSummary({
+  totalCount,
+  correctedQuery,
+}: Pick<SearchResults, 'totalCount' | 'correctedQuery'>) {
   const {t} = useTranslation();
   const filters = useAppSelector(selectSearchFilters);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const filterCount = countSheetFilters(filters);
   const count =
     totalCount !== undefined &&
-    (correctedQuery ? t('search.correctedCount', {count: totalCount, query: correctedQuery}) : t('search.count', {count: totalCount}));
-  const summary = joinDetails(count, count && filters.sort && t('search.filters.soonest'));
+    (correctedQuery
+      ? t('search.correctedCount', {count: totalCount, query: correctedQuery})
+      : t('search.count', {count: totalCount}));
+  const summary = joinDetails(
+    count,
+    count && filters.sort && t('search.filters.soonest'),
+  );
   useAnnouncement(summary);
 
   return (
     <View style={styles.row}>
-      <Text variant="small" color="secondary" style={styles.summary}>{summary}</Text>
+      <Text variant="small" color="secondary" style={styles.summary}>
+        {summary}
+      </Text>
       <Button
         compact
         variant="text"
         icon="tune-variant"
-        label={filterCount ? t('search.filters.buttonWithCount', {count: filterCount}) : t('search.filters.button')}
+        label={
+          filterCount
+            ? t('search.filters.buttonWithCount', {count: filterCount})
+            : t('search.filters.button')
+        }
         onPress={() => setIsSheetOpen(true)}
       />
       <FilterSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
@@ -38,6 +52,12 @@ export function ResultSummary({totalCount, correctedQuery}: Pick<SearchResults, 
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', marginTop: -spacing.gap, marginBottom: -spacing.gap, marginRight: -spacing.gap},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.gap,
+    marginBottom: -spacing.gap,
+    marginRight: -spacing.gap,
+  },
   summary: {flex: 1},
 });

@@ -33,7 +33,10 @@ export function SearchField({onFocus, onSubmit}: SearchFieldProps) {
     if (typedQuery === query) {
       return undefined;
     }
-    const timeout = setTimeout(() => dispatch(filtersChanged({q: typedQuery || undefined})), typingPauseMs);
+    const timeout = setTimeout(
+      () => dispatch(filtersChanged({q: typedQuery || undefined})),
+      typingPauseMs,
+    );
     return () => clearTimeout(timeout);
   }, [dispatch, query, typedQuery]);
 
@@ -66,13 +69,33 @@ export function SearchField({onFocus, onSubmit}: SearchFieldProps) {
         style={styles.input}
       />
       {draft.text !== '' && (
-        <IconButton icon="close-circle" label={t('search.clearQuery')} color="secondary" onPress={() => setDraft({text: '', query})} />
+        <IconButton
+          icon="close-circle"
+          label={t('search.clearQuery')}
+          color="secondary"
+          onPress={() => setDraft({text: '', query})}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  field: {flexDirection: 'row', alignItems: 'center', gap: spacing.small, paddingLeft: spacing.gap, paddingRight: 2, borderRadius: radii.pill, backgroundColor: colors.card},
-  input: {flex: 1, minWidth: 0, minHeight: 48, padding: 0, fontSize: typography.body.fontSize, color: colors.text},
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingLeft: spacing.gap,
+    paddingRight: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
 }));

@@ -1,7 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Chip, ChipFace, EmergencyBanner, HeaderPanel, IconButton, Logo, NativePicker} from '../../components';
+import {
+  Chip,
+  ChipFace,
+  EmergencyBanner,
+  HeaderPanel,
+  IconButton,
+  Logo,
+  NativePicker,
+} from '../../components';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useAppNavigation} from '../../navigation/stack';
 import {useAppSelector} from '../../store/hooks';
@@ -21,11 +29,18 @@ interface SearchHeaderProps {
   children: ReactNode;
 }
 
-export function SearchHeader({nearMe, isMapShown, onToggleMap, children}: SearchHeaderProps) {
+export function SearchHeader({
+  nearMe,
+  isMapShown,
+  onToggleMap,
+  children,
+}: SearchHeaderProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {cityOptions, findCity} = useCatalog();
-  const city = findCity(useAppSelector(state => selectSearchFilters(state).cityId));
+  const city = findCity(
+    useAppSelector(state => selectSearchFilters(state).cityId),
+  );
   const {width, fontScale} = useWindowDimensions();
   const isNarrow = width / fontScale < minWidthForLabels;
   const viewToggle = isMapShown
@@ -38,12 +53,21 @@ export function SearchHeader({nearMe, isMapShown, onToggleMap, children}: Search
         <View style={styles.bar}>
           <Logo />
           <View style={styles.spacer} />
-          <IconButton icon="heart-outline" label={t('search.saved.title')} color="onPrimary" onPress={() => navigation.navigate('SavedProviders')} />
+          <IconButton
+            icon="heart-outline"
+            label={t('search.saved.title')}
+            color="onPrimary"
+            onPress={() => navigation.navigate('SavedProviders')}
+          />
           <NotificationBell />
         </View>
         {children}
         <View style={styles.controls}>
-          <NativePicker label={t('search.city')} value={city?.id ?? ''} options={[{value: '', label: t('search.anyCity')}, ...cityOptions]} onChange={nearMe.selectCity}>
+          <NativePicker
+            label={t('search.city')}
+            value={city?.id ?? ''}
+            options={[{value: '', label: t('search.anyCity')}, ...cityOptions]}
+            onChange={nearMe.selectCity}>
             <ChipFace
               surface="header"
               icon={isNarrow ? undefined : 'map-marker-outline'}
@@ -52,9 +76,24 @@ export function SearchHeader({nearMe, isMapShown, onToggleMap, children}: Search
               selected={city !== undefined}
             />
           </NativePicker>
-          <Chip surface="header" icon="crosshairs-gps" label={t('search.nearMe')} selected={nearMe.isActive} loading={nearMe.isLocating} onPress={nearMe.toggle} />
+          <Chip
+            surface="header"
+            icon="crosshairs-gps"
+            label={t('search.nearMe')}
+            selected={nearMe.isActive}
+            loading={nearMe.isLocating}
+            onPress={nearMe.toggle}
+          />
           <View style={styles.viewToggle}>
-            {isNarrow ? <IconButton {...viewToggle} color="onPrimary" onPress={onToggleMap} /> : <Chip {...viewToggle} surface="header" onPress={onToggleMap} />}
+            {isNarrow ? (
+              <IconButton
+                {...viewToggle}
+                color="onPrimary"
+                onPress={onToggleMap}
+              />
+            ) : (
+              <Chip {...viewToggle} surface="header" onPress={onToggleMap} />
+            )}
           </View>
         </View>
       </HeaderPanel>
@@ -65,8 +104,17 @@ export function SearchHeader({nearMe, isMapShown, onToggleMap, children}: Search
 
 const styles = StyleSheet.create({
   panel: {paddingHorizontal: spacing.margin, paddingBottom: spacing.small},
-  bar: {minHeight: 52, flexDirection: 'row', alignItems: 'center', marginRight: -10},
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -10,
+  },
   spacer: {flex: 1},
-  controls: {flexDirection: 'row', gap: spacing.small, marginTop: spacing.small},
+  controls: {
+    flexDirection: 'row',
+    gap: spacing.small,
+    marginTop: spacing.small,
+  },
   viewToggle: {marginLeft: 'auto'},
 });

@@ -42,8 +42,14 @@ export function SearchScreen() {
   return (
     <Screen
       header={
-        <SearchHeader nearMe={nearMe} isMapShown={isMapShown} onToggleMap={() => setIsMapShown(!isMapShown)}>
-          <SearchField onFocus={() => setIsTyping(true)} onSubmit={() => setIsTyping(false)} />
+        <SearchHeader
+          nearMe={nearMe}
+          isMapShown={isMapShown}
+          onToggleMap={() => setIsMapShown(!isMapShown)}>
+          <SearchField
+            onFocus={() => setIsTyping(true)}
+            onSubmit={() => setIsTyping(false)}
+          />
         </SearchHeader>
       }>
       <Results results={results} onOpen={openProfile}>

@@ -12,7 +12,9 @@ const roundCoordinate = (degrees: number) => Number(degrees.toFixed(3));
 export function useNearMe() {
   const {location} = useDevice();
   const dispatch = useAppDispatch();
-  const isActive = useAppSelector(state => selectSearchFilters(state).lat !== undefined);
+  const isActive = useAppSelector(
+    state => selectSearchFilters(state).lat !== undefined,
+  );
   const [status, setStatus] = useState<'locating' | LocationFailure>();
   const latestAttempt = useRef(0);
 
@@ -20,7 +22,13 @@ export function useNearMe() {
   function selectCity(cityId: string) {
     latestAttempt.current++;
     setStatus(undefined);
-    dispatch(filtersChanged({cityId: cityId || undefined, lat: undefined, lng: undefined}));
+    dispatch(
+      filtersChanged({
+        cityId: cityId || undefined,
+        lat: undefined,
+        lng: undefined,
+      }),
+    );
   }
 
   async function locateUser() {
@@ -35,7 +43,13 @@ export function useNearMe() {
       return;
     }
     setStatus(undefined);
-    dispatch(filtersChanged({cityId: undefined, lat: roundCoordinate(result.position.lat), lng: roundCoordinate(result.position.lng)}));
+    dispatch(
+      filtersChanged({
+        cityId: undefined,
+        lat: roundCoordinate(result.position.lat),
+        lng: roundCoordinate(result.position.lng),
+      }),
+    );
   }
 
   const isLocating = status === 'locating';

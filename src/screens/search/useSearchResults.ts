@@ -1,7 +1,12 @@
 import {useEffect, useMemo} from 'react';
 import {api, getErrorCode} from '../../api';
 import {flattenPages} from '../../api/pages';
-import {getQueryKey, resultCached, selectCachedResult, selectLastCachedResult} from '../../store/historySlice';
+import {
+  getQueryKey,
+  resultCached,
+  selectCachedResult,
+  selectLastCachedResult,
+} from '../../store/historySlice';
 import {useAppDispatch, useAppSelector, useIsOnline} from '../../store/hooks';
 import type {SearchFilters} from '../../store/searchSlice';
 
@@ -19,12 +24,21 @@ export function useSearchResults(filters: SearchFilters) {
   const isOffline = !useIsOnline() || getErrorCode(query.error) === 'offline';
 
   const savedResult = useAppSelector(
-    state => selectCachedResult(state, queryKey) ?? (isOffline && !liveData ? selectLastCachedResult(state) : undefined),
+    state =>
+      selectCachedResult(state, queryKey) ??
+      (isOffline && !liveData ? selectLastCachedResult(state) : undefined),
   );
 
   useEffect(() => {
     if (liveData && fulfilledTimeStamp) {
-      dispatch(resultCached({queryKey, filters, pages: liveData.pages.slice(0, maxCachedPages), savedAt: fulfilledTimeStamp}));
+      dispatch(
+        resultCached({
+          queryKey,
+          filters,
+          pages: liveData.pages.slice(0, maxCachedPages),
+          savedAt: fulfilledTimeStamp,
+        }),
+      );
     }
   }, [dispatch, filters, fulfilledTimeStamp, liveData, queryKey]);
 

@@ -2,6 +2,7 @@ package httpserver
 
 import (
 	"net/http"
+	"net/http/pprof"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
@@ -10,6 +11,7 @@ import (
 )
 
 // NewMetricsHandler serves GET /metrics: the process-wide metrics, and those of pool and the search index.
+// It also serves CPU and heap profiles, so its address must stay private.
 func NewMetricsHandler(pool *pgxpool.Pool, isSearchReady func() bool) http.Handler {
 	registry := prometheus.NewRegistry()
 	factory := promauto.With(registry)
@@ -34,5 +36,7 @@ func NewMetricsHandler(pool *pgxpool.Pool, isSearchReady func() bool) http.Handl
 	mux := http.NewServeMux()
 	gatherers := prometheus.Gatherers{prometheus.DefaultGatherer, registry}
 	mux.Handle("GET /metrics", promhttp.HandlerFor(gatherers, promhttp.HandlerOpts{}))
+	mux.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
+	mux.Handle("GET /debug/pprof/heap", pprof.Handler("heap"))
 	return mux
 }

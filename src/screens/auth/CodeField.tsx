@@ -55,7 +55,7 @@ export function CodeField({control, onComplete}: CodeFieldProps) {
           autoFocus
           caretHidden
           ref={field.ref}
-          aria-label={t('auth.code')}
+          accessibilityLabel={t('auth.code')}
           inputMode="numeric"
           autoComplete="one-time-code"
           value={field.value}

@@ -13,7 +13,7 @@ const (
 	maxLeafSize   = 32
 	// findNearest measures a group of up to this size directly, and starts at firstRadiusKm for a larger one.
 	maxDirectGroupSize = 256
-	firstRadiusKm      = 0.1
+	firstRadiusKm      = 0.05
 )
 
 // vector is a point on the unit sphere, or inside it.
@@ -36,21 +36,19 @@ func convertChordToKm(chord float64) float64 { return 2 * earthRadiusKm * math.A
 
 func convertKmToChord(km float64) float64 { return 2 * math.Sin(km/earthRadiusKm/2) }
 
-// locationTree is a ball tree whose nodes hold bitmaps. A radius search takes whole nodes at once,
-// so it yields every match, for the total count and the other filters, without visiting each provider.
+// locationTree is a ball tree. A radius search takes whole balls at once, so it yields every match,
+// for the total count and the other filters, while it measures only the providers near its edge.
 type locationTree struct {
 	vectors []vector
 	root    *ball
 }
 
-// ball holds the providers within the chord radius of center.
+// ball holds the providers within the chord radius of center. A leaf has no children.
 type ball struct {
 	center    vector
 	radius    float64
-	positions *roaring.Bitmap
-	// A ball has either children or, as a leaf, leafPositions.
-	children      []*ball
-	leafPositions []uint32
+	positions []uint32
+	children  []*ball
 }
 
 func newLocationTree(listings []*Listing) *locationTree {
@@ -64,10 +62,11 @@ func newLocationTree(listings []*Listing) *locationTree {
 	return tree
 }
 
-// buildBall splits positions, which are ascending, across the longest side of their bounding box.
+// buildBall splits positions across the longest side of their bounding box.
+// It reorders them in place, so that all balls share one array.
 func (t *locationTree) buildBall(positions []uint32) *ball {
 	low, high := t.findBounds(positions)
-	node := &ball{positions: roaring.BitmapOf(positions...)}
+	node := &ball{positions: positions}
 	longestAxis := 0
 	for axis := range node.center {
 		node.center[axis] = (low[axis] + high[axis]) / 2
@@ -76,22 +75,20 @@ func (t *locationTree) buildBall(positions []uint32) *ball {
 		}
 	}
 	node.radius = measureChord(&node.center, &high)
+	if len(positions) <= maxLeafSize {
+		return node
+	}
 
-	var below, above []uint32
-	if len(positions) > maxLeafSize {
-		for _, position := range positions {
-			if t.vectors[position][longestAxis] < node.center[longestAxis] {
-				below = append(below, position)
-			} else {
-				above = append(above, position)
-			}
+	belowCount := 0
+	for index, position := range positions {
+		if t.vectors[position][longestAxis] < node.center[longestAxis] {
+			positions[index], positions[belowCount] = positions[belowCount], position
+			belowCount++
 		}
 	}
 	// Providers at one point cannot be split.
-	if len(below) == 0 {
-		node.leafPositions = positions
-	} else {
-		node.children = []*ball{t.buildBall(below), t.buildBall(above)}
+	if belowCount > 0 {
+		node.children = []*ball{t.buildBall(positions[:belowCount]), t.buildBall(positions[belowCount:])}
 	}
 	return node
 }
@@ -109,29 +106,28 @@ func (t *locationTree) findBounds(positions []uint32) (low, high vector) {
 // findWithin returns the providers at most radiusKm from origin.
 func (t *locationTree) findWithin(origin Location, radiusKm float64) *roaring.Bitmap {
 	center, radius := newVector(origin), convertKmToChord(radiusKm)
-	var insideBalls []*roaring.Bitmap
-	var edgePositions []uint32
+	// Positions arrive unordered, which a plain bit set takes far faster than a roaring bitmap.
+	bits := make([]uint64, len(t.vectors)/64+1)
 	var visit func(node *ball)
 	visit = func(node *ball) {
 		distance := measureChord(&center, &node.center)
+		isInside := distance+node.radius < radius
 		switch {
 		case distance-node.radius > radius:
-		case distance+node.radius < radius:
-			insideBalls = append(insideBalls, node.positions)
+		case isInside || node.children == nil:
+			for _, position := range node.positions {
+				if isInside || measureChord(&center, &t.vectors[position]) <= radius {
+					bits[position/64] |= 1 << (position % 64)
+				}
+			}
 		default:
 			for _, child := range node.children {
 				visit(child)
 			}
-			for _, position := range node.leafPositions {
-				if measureChord(&center, &t.vectors[position]) <= radius {
-					edgePositions = append(edgePositions, position)
-				}
-			}
 		}
 	}
 	visit(t.root)
-	slices.Sort(edgePositions)
-	return uniteBitmaps(append(insideBalls, roaring.BitmapOf(edgePositions...))...)
+	return roaring.FromDense(bits, true)
 }
 
 type neighbor struct {

@@ -61,7 +61,6 @@ func (s *Service) CreateStaffBooking(
 
 func (input BookingInput) normalize(actor access.Actor) (BookingInput, error) {
 	var fieldErrors apperror.FieldErrors
-	input.Start = input.Start.UTC()
 	input.Note = textnorm.TrimOptional(input.Note)
 	input.AttendeeName = textnorm.TrimOptional(input.AttendeeName)
 	input.CallerName = textnorm.TrimOptional(input.CallerName)
@@ -81,7 +80,11 @@ func (s *Service) submitBooking(
 	if err != nil {
 		return Booking{}, err
 	}
-	attempt, err := newSubmission(actor, input.ProviderID, idempotencyKey, input)
+	// Start is hashed as a number, because time.Time cannot encode every instant that it can parse.
+	attempt, err := newSubmission(actor, input.ProviderID, idempotencyKey, struct {
+		BookingInput
+		Start int64
+	}{input, input.Start.Unix()})
 	if err != nil {
 		return Booking{}, err
 	}

@@ -1,9 +1,9 @@
-import type {BookingList} from '../../src/api/generated';
+import {addBookingRoutes} from './bookingRoutes';
 import type {FakeApi} from './FakeApi';
-import {paginate, type FakeState} from './state';
+import {addRequestRoutes} from './requestRoutes';
+import type {FakeState} from './state';
 
 export function addAppointmentRoutes(api: FakeApi, state: FakeState) {
-  api.on<BookingList>('GET /bookings', request =>
-    paginate(state.bookings, request),
-  );
+  addBookingRoutes(api, state);
+  addRequestRoutes(api, state);
 }

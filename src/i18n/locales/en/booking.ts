@@ -1,1 +1,56 @@
-export const booking = {} as const;
+export const booking = {
+  title: 'Book a time',
+  signInReason: 'to book {{time}} with {{name}}',
+  service: {
+    title: 'Choose a service',
+    change: 'Change',
+    changeLabel: 'Change the service',
+    none: 'General visit',
+    noneHint: 'If you’re not sure what you need',
+  },
+  slots: {
+    days: 'Day',
+    free_one: '{{count}} free',
+    free_other: '{{count}} free',
+    full: 'Full',
+    over: 'No times',
+    morning: 'Morning',
+    afternoon: 'Afternoon',
+    prompt: 'Pick a time',
+    closedDay: 'Closed on this day',
+    fullDay: 'No free times on this day',
+    firstFree: 'First free: {{time}}',
+    noneTitle: 'No free times in these 14 days',
+    noneHint:
+      'Times open up when someone cancels, and a new day is added daily.',
+    disabledTitle: 'Online booking is turned off',
+    disabledHint: 'You can still get in touch to arrange a visit.',
+  },
+  contact: {
+    phone: 'Phone number',
+    phoneHint: 'So they can reach you if plans change.',
+    forSomeoneElse: 'For someone else',
+    forSomeoneElseHint: 'A child or a relative',
+    attendeeName: 'Their full name',
+  },
+  confirm: {
+    title: 'Confirm booking',
+    details: 'Your details',
+    note: 'Note for the doctor',
+    clinicNotice: 'The staff of {{clinic}} will also see this booking.',
+    notCancellable:
+      'This time is less than 2 hours away, so you won’t be able to cancel it in the app.',
+    submit: 'Confirm booking',
+  },
+  success: {
+    title: 'You’re booked',
+    message: 'We’re emailing you a calendar invitation.',
+    viewAppointments: 'View my appointments',
+  },
+  reschedule: {
+    title: 'Reschedule',
+    current: 'Now: {{time}}',
+    submit: 'Move booking',
+    done: 'Moved to {{time}}',
+  },
+} as const;

@@ -1,1 +1,19 @@
-export const request = {} as const;
+export const request = {
+  title: 'Request appointment',
+  intro:
+    'Say when suits you. They’ll reply with a time within 7 days, or the request expires.',
+  when: 'When suits you?',
+  fromDate: 'From',
+  toDate: 'Until',
+  partOfDay: 'Time of day',
+  partsOfDay: {
+    any: 'Any time',
+    morning: 'Morning',
+    afternoon: 'Afternoon',
+  },
+  about: 'What is it about?',
+  reason: 'Reason for the visit',
+  submit: 'Send request',
+  sent: 'Request sent',
+  disabledTitle: 'Requests are turned off',
+} as const;

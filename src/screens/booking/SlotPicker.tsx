@@ -1,0 +1,155 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Slot, SlotDay} from '../../api';
+import {
+  Card,
+  EmptyState,
+  IconText,
+  SectionTitle,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components';
+import {useFormat} from '../../i18n/format';
+import {radii, spacing} from '../../theme';
+import {getToday, toLocalDate} from '../../utils/time';
+import {DayStrip, type StripDay} from './DayStrip';
+import {SlotGrid} from './SlotGrid';
+
+/** Holds the chosen start. `slot` is undefined once `days` no longer offers it. */
+export function useSlotSelection(days: SlotDay[] | undefined) {
+  const [selectedStart, setSelectedStart] = useState<string>();
+  return {
+    slot: days
+      ?.flatMap(day => day.slots)
+      .find(({start}) => start === selectedStart),
+    selectSlot: (slot: Slot | undefined) => setSelectedStart(slot?.start),
+  };
+}
+
+type PickerDay = SlotDay & {closed?: boolean};
+
+interface SlotPickerProps {
+  days: PickerDay[];
+  selectedStart: string | undefined;
+  /** Receives undefined when the user moves to another day. */
+  onSelect(slot: Slot | undefined): void;
+  /** Replaces the picker if no day has a slot. */
+  empty: ReactElement;
+}
+
+/** A strip of days over the slots of one day. It opens on the first day that has a slot. */
+export function SlotPicker({
+  days,
+  selectedStart,
+  onSelect,
+  empty,
+}: SlotPickerProps) {
+  const {t} = useTranslation();
+  const {formatMonth, formatShortDateTime} = useFormat();
+  const [pickedDate, setPickedDate] = useState<string>();
+  const firstFreeDay = days.find(({slots}) => slots.length > 0);
+  const firstSlot = firstFreeDay?.slots[0];
+  if (!firstFreeDay || !firstSlot) {
+    return empty;
+  }
+  const shownDate = selectedStart ? toLocalDate(selectedStart) : pickedDate;
+  const day = days.find(({date}) => date === shownDate) ?? firstFreeDay;
+
+  function selectDate(date: string) {
+    if (date !== day.date) {
+      setPickedDate(date);
+      onSelect(undefined);
+    }
+  }
+
+  function toStripDay({date, closed, slots}: PickerDay): StripDay {
+    if (slots.length > 0) {
+      return {date, caption: t('booking.slots.free', {count: slots.length})};
+    }
+    // Today's slots also run out because the day passes.
+    const fullCaption = t(
+      `booking.slots.${date === getToday() ? 'over' : 'full'}`,
+    );
+    return {
+      date,
+      isMuted: true,
+      caption: closed ? t('common.calendar.closed') : fullCaption,
+    };
+  }
+
+  return (
+    <>
+      <SectionTitle>{formatMonth(day.date)}</SectionTitle>
+      <DayStrip
+        days={days.map(toStripDay)}
+        selectedDate={day.date}
+        onSelect={selectDate}
+      />
+      {day.slots.length > 0 ? (
+        <SlotGrid
+          slots={day.slots}
+          selectedStart={selectedStart}
+          onSelect={onSelect}
+        />
+      ) : (
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t(`booking.slots.${day.closed ? 'closedDay' : 'fullDay'}`)}
+          action={{
+            label: t('booking.slots.firstFree', {
+              time: formatShortDateTime(firstSlot.start),
+            }),
+            onPress() {
+              setPickedDate(firstFreeDay.date);
+              onSelect(firstSlot);
+            },
+          }}
+        />
+      )}
+      <IconText centered icon="clock-outline" variant="caption">
+        {t('common.calendar.kosovoTime')}
+      </IconText>
+    </>
+  );
+}
+
+const renderBlocks = (
+  count: number,
+  props: Parameters<typeof SkeletonBlock>[0],
+) =>
+  Array.from({length: count}, (_, index) => (
+    <SkeletonBlock key={index} {...props} />
+  ));
+
+export function SlotPickerSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={96} height={24} />
+      <View style={styles.days}>
+        {renderBlocks(7, {width: 64, height: 86, radius: radii.control})}
+      </View>
+      <Card>
+        <SkeletonBlock width={110} height={22} />
+        <View style={styles.slots}>
+          {renderBlocks(9, {width: '31%', height: 44})}
+        </View>
+      </Card>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: {
+    flexDirection: 'row',
+    gap: spacing.small,
+    marginRight: -spacing.margin,
+    overflow: 'hidden',
+  },
+  slots: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.small,
+  },
+});

@@ -29,10 +29,16 @@ function createUniqueName(createName: () => string): string {
 
 function createPersonName(city: City): string {
   const isSerbian = vocabulary.serbianSpeakingCities.includes(city.name);
-  const names = isSerbian ? vocabulary.serbianNames : vocabulary.albanianNames;
-  return createUniqueName(
-    () => `Dr. ${arrayElement(names.first)} ${arrayElement(names.last)}`,
+  const {first, last} = isSerbian
+    ? vocabulary.serbianNames
+    : vocabulary.albanianNames;
+  // Results are sorted by name, so a repeated first name would fill a screen.
+  const unusedFirstNames = first.filter(name => !usedNames.has(name));
+  const firstName = arrayElement(
+    unusedFirstNames.length > 0 ? unusedFirstNames : first,
   );
+  usedNames.add(firstName);
+  return createUniqueName(() => `Dr. ${firstName} ${arrayElement(last)}`);
 }
 
 function createClinicName(specialty: string): string {
@@ -85,7 +91,7 @@ function createProfessional(city: City, specialty: string): ProviderOptions {
   return {
     ...createPractice(city, specialty),
     name: createPersonName(city),
-    title: arrayElement(['Specialist', 'Specialist', 'Dr. sc.', undefined]),
+    title: arrayElement(['Specialist', undefined]),
     description: arrayElement(vocabulary.descriptions),
   };
 }

@@ -6,10 +6,27 @@ const splitList = (text: string) => text.trim().split(/,\s+/);
 
 export const albanianNames = {
   first: splitList(`
-  Adelina, Agron, Albana, Arben, Ardian, Arjeta, Besa, Besim, Bujar, Burim, Dafina, Dardan,
-  Donika, Driton, Edona, Egzon, Elira, Ermal, Fatmir, Fitore, Fjolla, Flamur, Gëzim, Granit,
-  Hana, Ilir, Jehona, Kaltrina, Kushtrim, Labinot, Leonora, Lindita, Lulzim, Mentor, Merita,
-  Naim, Njomza, Rina, Shpresa, Shkëlzen, Teuta, Valbona, Visar, Vjosa, Yll, Zana`),
+  Adelina, Adnan, Afërdita, Afrim, Agim, Agnesa, Agron, Albana, Albert, Albulena, Alban, Altin,
+  Anila, Anita, Antigona, Arben, Arbër, Arbnora, Ardian, Ardita, Arian, Ariana, Arjeta, Arlind,
+  Armend, Arsim, Artan, Astrit, Atdhe, Aulona, Avni, Bajram, Bardha, Bardhyl, Bashkim, Behar,
+  Bekim, Benet, Berat, Besa, Besart, Besarta, Besiana, Besim, Betim, Blend, Blerina, Blerta,
+  Bleta, Bora, Brikena, Bujar, Bukurie, Burim, Çlirim, Dafina, Dardan, Dashmir, Dea, Demir, Diana,
+  Diell, Diellza, Dion, Donika, Donjeta, Doruntina, Dren, Drenusha, Drilon, Drin, Driton,
+  Dukagjin, Durim, Edita, Edlira, Edmond, Edon, Edona, Egzon, Egzona, Ekrem, Elbasan, Elena,
+  Elira, Elona, Elvana, Emira, Endrit, Enis, Enver, Era, Erblin, Ergon, Erisa, Ermal, Ermira,
+  Erza, Fadil, Fahrije, Faruk, Fatbardha, Fatlum, Fatmir, Fatos, Festim, Festina, Fidan, Fisnik,
+  Fitim, Fitore, Flaka, Flamur, Flora, Florent, Florina, Flutura, Ganimete, Gazmend, Genc, Genta,
+  Gentian, Gentiana, Gëzim, Gjergj, Granit, Gresa, Guxim, Hamdi, Hana, Haris, Hekuran, Ibadete,
+  Igballe, Ilir, Iliriana, Ilirida, Isak, Jehona, Jeta, Jetmir, Jeton, Jon, Jona, Kaltrina,
+  Kastriot, Kreshnik, Krenar, Kujtim, Kushtrim, Labinot, Laura, Lavdim, Learta, Lendita, Leon,
+  Leonora, Leotrim, Liburn, Linda, Lindita, Lirak, Lirije, Lirim, Lorik, Luan, Luljeta, Lulzim,
+  Lumnije, Lundrim, Majlinda, Marigona, Medina, Mentor, Mergim, Merita, Milot, Miranda, Mirjeta,
+  Mirlinda, Muhamet, Naim, Nazmi, Nderim, Nita, Njomza, Nora, Norik, Orhan, Osman, Pajtim,
+  Përparim, Petrit, Pranvera, Qendresa, Qendrim, Ramadan, Redon, Rexhep, Rina, Rinor, Rita,
+  Rrezart, Rron, Rudina, Sabri, Sadete, Sami, Saranda, Selvije, Shkëlqim, Shkëlzen, Shkumbin,
+  Shpend, Shpresa, Shqiponja, Sihana, Skënder, Sokol, Taulant, Teuta, Tringa, Trim, Urim, Uran,
+  Valbona, Valdet, Valdrin, Valentina, Valmira, Valton, Vehbi, Venera, Veton, Vigan, Violeta,
+  Visar, Vjollca, Vjosa, Vlora, Vullnet, Xhevahire, Xhevdet, Yll, Yllka, Ylber, Zana, Zamira, Zef`),
   last: splitList(`
   Ahmeti, Bajrami, Berisha, Bytyqi, Çela, Dushi, Elshani, Gashi, Gërvalla, Haliti, Hoti, Hoxha,
   Hyseni, Jashari, Kabashi, Kastrati, Kelmendi, Krasniqi, Kryeziu, Leka, Maloku, Morina, Musliu,
@@ -18,7 +35,7 @@ export const albanianNames = {
 
 export const serbianNames = {
   first: splitList(
-    'Ana, Dejan, Goran, Ivana, Jelena, Marko, Milica, Miloš, Sanja',
+    'Ana, Bojan, Dejan, Dragana, Goran, Ivana, Jelena, Jovana, Marija, Marko, Milica, Miloš, Nemanja, Nikola, Sanja, Stefan, Tijana, Vesna, Zoran',
   ),
   last: splitList(
     'Đorđević, Ilić, Jovanović, Marković, Petrović, Ristić, Savić',

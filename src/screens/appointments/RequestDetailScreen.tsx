@@ -1,5 +1,124 @@
-import {Header, Screen} from '../../components';
+import {useTranslation} from 'react-i18next';
+import {api, type AppointmentRequest} from '../../api';
+import {
+  ButtonRow,
+  CardListSkeleton,
+  Header,
+  Notice,
+  QueryContent,
+  Screen,
+  ScrollContent,
+} from '../../components';
+import {useFormat} from '../../i18n/format';
+import type {ScreenProps} from '../../navigation/types';
+import {formatPhone} from '../../utils/text';
+import {SummaryCard} from '../booking/SummaryCard';
+import {CallButton, RequestAgainButton} from './ActionButtons';
+import {CancelRequestButton} from './CancelButtons';
+import {CancellationDeadline} from './CancellationDeadline';
+import {DetailsCard} from './DetailsCard';
+import {requestTones} from './StatusBadges';
+import {isRequestOpen, useRequestTime} from './useRequestTime';
 
-export function RequestDetailScreen() {
-  return <Screen header={<Header />}>{null}</Screen>;
+export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
+  const {t} = useTranslation();
+  const query = api.useGetRequestQuery(
+    {id: route.params.requestId},
+    {refetchOnMountOrArgChange: true},
+  );
+  return (
+    <Screen
+      header={<Header title={t('appointments.detail.requestTitle')} />}
+      footer={
+        query.currentData && <RequestActions request={query.currentData} />
+      }>
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryContent query={query} skeleton={<CardListSkeleton count={2} />}>
+          {request => <RequestDetails request={request} />}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function RequestStatusNotice({
+  request: {status, expiresAt, providerNote},
+}: {
+  request: AppointmentRequest;
+}) {
+  const {t} = useTranslation();
+  const {formatInlineDateTime} = useFormat();
+  const explanations: Partial<Record<typeof status, string>> = {
+    pending: t('appointments.detail.pending', {
+      time: formatInlineDateTime(expiresAt),
+    }),
+    expired: t('appointments.detail.expired'),
+  };
+  return (
+    <Notice
+      tone={requestTones[status]}
+      icon={status === 'pending' ? 'timer-sand' : undefined}
+      title={t(`appointments.requestStatuses.${status}`)}
+      message={explanations[status] ?? providerNote}
+    />
+  );
+}
+
+function RequestDetails({request}: {request: AppointmentRequest}) {
+  const {t} = useTranslation();
+  const {time} = useRequestTime(request);
+  const {cancellableUntil} = request;
+
+  return (
+    <>
+      <RequestStatusNotice request={request} />
+      <SummaryCard
+        withLinks
+        title={time}
+        description={t(
+          `appointments.detail.${request.proposedStart ? 'proposed' : 'preferred'}`,
+        )}
+        provider={request.provider}
+        clinicName={request.clinicName}
+      />
+      <DetailsCard
+        details={[
+          {
+            label: t('appointments.detail.patient'),
+            value: request.attendeeName,
+          },
+          {
+            label: t('appointments.detail.phone'),
+            value: formatPhone(request.contactPhone),
+          },
+          {label: t('appointments.detail.reason'), value: request.reason},
+        ]}
+      />
+      {isRequestOpen(request) && (
+        <>
+          <CancelRequestButton request={request} />
+          {cancellableUntil && (
+            <CancellationDeadline
+              centered
+              cancellableUntil={cancellableUntil}
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}
+
+function RequestActions({request}: {request: AppointmentRequest}) {
+  const {provider} = request;
+  const canRequestAgain =
+    !isRequestOpen(request) &&
+    provider.status === 'published' &&
+    provider.requestsEnabled;
+  return (
+    <ButtonRow>
+      <CallButton variant="outlined" provider={provider} />
+      {canRequestAgain && <RequestAgainButton provider={provider} />}
+    </ButtonRow>
+  );
 }

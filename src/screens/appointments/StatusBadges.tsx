@@ -3,14 +3,14 @@ import type {BookingStatus, RequestStatus} from '../../api';
 import {Badge} from '../../components';
 import type {Tone} from '../../theme';
 
-const bookingTones: Record<BookingStatus, Tone> = {
+export const bookingTones: Record<BookingStatus, Tone> = {
   confirmed: 'success',
   completed: 'info',
   cancelledByPatient: 'neutral',
   cancelledByProvider: 'error',
 };
 
-const requestTones: Record<RequestStatus, Tone> = {
+export const requestTones: Record<RequestStatus, Tone> = {
   pending: 'warning',
   accepted: 'success',
   declined: 'error',

@@ -37,7 +37,7 @@ export const booking = {
     title: 'Confirm booking',
     details: 'Your details',
     note: 'Note for the doctor',
-    clinicNotice: 'The staff of {{clinic}} will also see this booking.',
+    clinicNotice: 'The staff of {{clinic}} will also see this appointment.',
     notCancellable:
       'This time is less than 2 hours away, so you won’t be able to cancel it in the app.',
     submit: 'Confirm booking',

@@ -11,9 +11,7 @@ export const request = {
     morning: 'Morning',
     afternoon: 'Afternoon',
   },
-  about: 'What is it about?',
   reason: 'Reason for the visit',
   submit: 'Send request',
   sent: 'Request sent',
-  disabledTitle: 'Requests are turned off',
 } as const;

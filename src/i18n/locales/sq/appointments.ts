@@ -41,24 +41,28 @@ export const appointments: Translation<typeof english> = {
     cancelled: 'E anuluar',
     expired: 'E skaduar',
   },
+  reply: 'Përgjigjja: {{note}}',
   attendee: 'Për {{name}}',
   cancellableUntil: 'Afati për anulim: {{time}}.',
   notCancellable: 'Kanë mbetur më pak se 2 orë. Për anulim, telefononi.',
   actions: {
     reschedule: 'Zhvendos',
-    cancelBooking: 'Anulo terminin',
-    cancelRequest: 'Anulo kërkesën',
     bookAgain: 'Rezervo sërish',
     requestAgain: 'Kërko sërish',
   },
   cancel: {
-    bookingTitle: 'Të anulohet termini?',
-    requestTitle: 'Të anulohet kërkesa?',
-    message: '{{name}}\n{{time}}',
+    booking: {
+      action: 'Anulo terminin',
+      title: 'Të anulohet termini?',
+      done: 'Termini u anulua',
+    },
+    request: {
+      action: 'Anulo kërkesën',
+      title: 'Të anulohet kërkesa?',
+      done: 'Kërkesa u anulua',
+    },
     keep: 'Mbaje',
     confirm: 'Po, anuloje',
-    bookingDone: 'Termini u anulua',
-    requestDone: 'Kërkesa u anulua',
     tooLateTitle: 'Termini është shumë afër',
   },
   earlierSlot: {
@@ -74,8 +78,8 @@ export const appointments: Translation<typeof english> = {
     phone: 'Telefoni juaj',
     note: 'Shënimi juaj',
     reason: 'Arsyeja',
-    preferred: 'Keni kërkuar',
-    providerNote: 'Shënim nga ordinanca',
+    preferred: 'Koha që keni kërkuar',
+    proposed: 'Orari i propozuar',
     pending:
       'Do të njoftoheni kur të përgjigjen. Pa përgjigje, kërkesa skadon {{time}}.',
     expired:

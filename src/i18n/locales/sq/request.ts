@@ -14,9 +14,7 @@ export const request: Translation<typeof english> = {
     morning: 'Paradite',
     afternoon: 'Pasdite',
   },
-  about: 'Për çfarë bëhet fjalë?',
   reason: 'Arsyeja e vizitës',
   submit: 'Dërgo kërkesën',
   sent: 'Kërkesa u dërgua',
-  disabledTitle: 'Kërkesat janë të ndalura',
 };

@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import type {Provider} from '../../api';
+import {Notice} from '../../components';
+
+/** Tells the patient, before they send anything, which clinic shares the professional's calendar. */
+export function ClinicNotice({provider: {clinic}}: {provider: Provider}) {
+  const {t} = useTranslation();
+  return clinic ? (
+    <Notice
+      icon="hospital-building"
+      message={t('booking.confirm.clinicNotice', {clinic: clinic.name})}
+    />
+  ) : null;
+}

@@ -41,6 +41,7 @@ func TestSavedFormsGiveTheCleanResult(t *testing.T) {
 		"byte order mark":             "\ufeff" + cleanFile,
 		"UTF-16 with byte order mark": utf16File,
 		"CRLF":                        strings.ReplaceAll(cleanFile, "\n", "\r\n"),
+		"CR":                          strings.ReplaceAll(cleanFile, "\n", "\r"),
 		"tabs":                        strings.ReplaceAll(cleanFile, ",", "\t"),
 		"semicolons, decimal commas":  strings.NewReplacer(",", ";", "42.", "42,", "21.", "21,").Replace(cleanFile),
 		"header case and spaces":      "External ID, Kind ,NAME,Specialties,City,Address,Lat,Lng,Phone\n" + cleanRow,

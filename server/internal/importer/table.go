@@ -75,7 +75,7 @@ func readCSV(content []byte) ([]record, error) {
 	if err != nil {
 		return nil, fmt.Errorf("decode the file: %w", err)
 	}
-	lines := strings.SplitAfter(string(text), "\n")
+	lines := strings.SplitAfter(strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(string(text)), "\n")
 	for index, line := range lines {
 		if !utf8.ValidString(line) || strings.ContainsRune(line, 0) {
 			return nil, fmt.Errorf("line %d: the encoding is not UTF-8: save the file as \"CSV UTF-8\" or .xlsx", index+1)

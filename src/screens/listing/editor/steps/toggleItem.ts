@@ -1,0 +1,6 @@
+/** Removes `item` from `items`, or appends it if it is absent. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card, ListRow, Notice, type IconName} from '../../../../components';
 import {useCatalog} from '../../../../hooks/useCatalog';
-import {isApproximate} from '../../../../map/pin';
+import {isApproximatePin} from '../../../../map/pin';
 import {joinDetails} from '../../../../utils/text';
 import {ListingIdentity} from '../../ListingIdentity';
 import {
@@ -30,7 +30,7 @@ export function SummaryStep({isNew, onOpenStep}: SummaryStepProps) {
   const {getValues, formState} = useListingForm();
   const values = getValues();
   const {licenceNumber, languages, services, pin, photo} = values;
-  const hasExactPin = pin !== null && !isApproximate(pin);
+  const hasExactPin = pin !== null && !isApproximatePin(pin);
 
   const descriptions: Record<FormStep, string> = {
     identity: licenceNumber

@@ -32,7 +32,7 @@ func newRootCommand() *cobra.Command {
 		SilenceErrors: true,
 		SilenceUsage:  true,
 	}
-	root.AddCommand(newMigrateCommand(), newServeCommand(), newProvidersCommand(), newReportsCommand())
+	root.AddCommand(newMigrateCommand(), newServeCommand(), newProvidersCommand(), newReportsCommand(), newJobsCommand())
 	return root
 }
 

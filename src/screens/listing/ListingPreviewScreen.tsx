@@ -29,7 +29,7 @@ export function ListingPreviewScreen({route}: ScreenProps<'ListingPreview'>) {
                     : 'listing.preview.unpublished',
                 )}
               />
-              <ProfileContent isPreview provider={provider} />
+              <ProfileContent provider={provider} />
             </>
           )}
         </QueryContent>

@@ -3,8 +3,8 @@ import {api} from '../../api';
 import {Header, QueryContent, Screen, ScrollContent} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {useActiveMembership} from '../../store/hooks';
+import {ClinicLinkCard} from '../clinic/ClinicLinkCard';
 import {ListingSkeleton} from './ListingSkeleton';
-import {ClinicCard} from './overview/ClinicCard';
 import {NextStepsCard} from './overview/NextStepsCard';
 import {PendingChangesCard} from './overview/PendingChangesCard';
 import {StatusCard} from './overview/StatusCard';
@@ -30,12 +30,7 @@ export function ListingScreen({route}: ScreenProps<'Listing'>) {
               <StatusCard listing={listing} />
               <PendingChangesCard listing={listing} />
               <NextStepsCard provider={listing.provider} />
-              {isOwn && listing.provider.clinic && (
-                <ClinicCard
-                  providerId={providerId}
-                  clinic={listing.provider.clinic}
-                />
-              )}
+              <ClinicLinkCard provider={listing.provider} />
             </>
           )}
         </QueryContent>

@@ -57,16 +57,6 @@ export const listing = {
       hint: 'Help patients recognise you',
     },
   },
-  clinic: {
-    title: 'Your clinic',
-    hint: 'Its managers handle your schedule and appointments.',
-    leave: 'Leave clinic',
-    leaveTitle: 'Leave {{name}}?',
-    leaveMessage:
-      'You keep your profile and appointments. The clinic can no longer edit your schedule, but still sees and handles the appointments made while you were linked.',
-    confirmLeave: 'Leave',
-    left: 'You left the clinic',
-  },
   editor: {
     titles: {
       professional: 'New professional profile',

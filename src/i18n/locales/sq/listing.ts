@@ -59,16 +59,6 @@ export const listing: Translation<typeof english> = {
       hint: 'Që pacientët t’ju njohin më lehtë',
     },
   },
-  clinic: {
-    title: 'Klinika juaj',
-    hint: 'Menaxherët e saj kujdesen për orarin dhe terminet tuaja.',
-    leave: 'Largohu nga klinika',
-    leaveTitle: 'Të largoheni nga {{name}}?',
-    leaveMessage:
-      'Profili dhe terminet ju mbeten. Klinika nuk mund ta ndryshojë më orarin tuaj, por vazhdon t’i shohë dhe t’i menaxhojë terminet e caktuara sa ishit të lidhur.',
-    confirmLeave: 'Largohu',
-    left: 'U larguat nga klinika',
-  },
   editor: {
     titles: {
       professional: 'Profil i ri profesional',

@@ -6,7 +6,10 @@ import {useDevice} from '../device';
 import {useLinks} from '../hooks/useLinks';
 import type {Coordinates} from './projection';
 
-type Status = 'idle' | 'locating' | 'denied' | 'timeout';
+type Status = 'idle' | 'locating' | 'denied' | 'timeout' | 'imprecise';
+
+/** A coarse location permission gives about 2 km, and must not set an exact pin. */
+const MAX_ACCURACY_METERS = 100;
 
 export function CurrentLocationButton({
   onLocate,
@@ -21,11 +24,13 @@ export function CurrentLocationButton({
   const locateDevice = async () => {
     setStatus('locating');
     const result = await location.getCurrentPosition({precise: true});
-    if (result.status === 'granted') {
+    if (result.status !== 'granted') {
+      setStatus(result.status);
+    } else if ((result.accuracyMeters ?? 0) > MAX_ACCURACY_METERS) {
+      setStatus('imprecise');
+    } else {
       setStatus('idle');
       onLocate(result.position);
-    } else {
-      setStatus(result.status);
     }
   };
 
@@ -38,10 +43,10 @@ export function CurrentLocationButton({
         loading={status === 'locating'}
         onPress={locateDevice}
       />
-      {status === 'denied' && (
+      {(status === 'denied' || status === 'imprecise') && (
         <Notice
           tone="error"
-          message={t('map.editor.locationDenied')}
+          message={t(`map.editor.location.${status}`)}
           action={{
             label: t('common.actions.openSettings'),
             onPress: links.openSettings,
@@ -49,7 +54,7 @@ export function CurrentLocationButton({
         />
       )}
       {status === 'timeout' && (
-        <Notice tone="error" message={t('map.editor.locationTimeout')} />
+        <Notice tone="error" message={t('map.editor.location.timeout')} />
       )}
     </>
   );

@@ -7,16 +7,26 @@ import type {AnchoredBox, Box} from './labels';
 import type {Point, Size} from './projection';
 import type {MapFrame} from './useMap';
 
-type Props = AnchoredBox & {frame: MapFrame; children: ReactNode};
+type Props = AnchoredBox & {
+  frame: MapFrame;
+  children: ReactNode;
+  testID?: string;
+};
 
 /** Keeps its children over a point of the map, at a constant size. */
-export function MapAnchor({frame, point: {x, y}, box, children}: Props) {
+export function MapAnchor({
+  frame,
+  point: {x, y},
+  box,
+  children,
+  testID,
+}: Props) {
   const {camera, size} = frame;
   const animatedStyle = useAnimatedStyle(() =>
     getAnchorStyle({x, y}, camera.get(), size),
   );
   return (
-    <Animated.View style={[getBoxStyle(box), animatedStyle]}>
+    <Animated.View testID={testID} style={[getBoxStyle(box), animatedStyle]}>
       {children}
     </Animated.View>
   );

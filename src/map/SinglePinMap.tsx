@@ -18,7 +18,7 @@ export function SinglePinMap({position, label}: Props) {
       map={map}
       markerBoxes={[pinBox]}
       renderMarkers={frame => (
-        <MapAnchor frame={frame} {...pinBox}>
+        <MapAnchor testID="map-pin" frame={frame} {...pinBox}>
           <View accessible role="img" aria-label={label}>
             <PinIcon isSelected />
           </View>

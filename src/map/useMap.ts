@@ -59,7 +59,8 @@ export function useMap(initialFocus: Focus): MapController {
   useAnimatedReaction(
     () => size && getViewport(camera.get(), size),
     (current, previous) => {
-      if (current && !(previous && isSameViewport(current, previous))) {
+      // handleLayout sets the first viewport.
+      if (current && previous && !isSameViewport(current, previous)) {
         scheduleOnRN(setViewport, current);
       }
     },

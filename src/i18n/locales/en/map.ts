@@ -27,10 +27,14 @@ export const map = {
     exactTitle: 'Exact pin',
     undo: 'Undo',
     useLocation: 'Use my current location',
-    locationDenied:
-      'Vizita may not use your location. Allow it in Settings, or paste coordinates.',
-    locationTimeout:
-      'Your location wasn’t found. Try again near a window, or paste coordinates.',
+    location: {
+      denied:
+        'Vizita may not use your location. Allow it in Settings, or paste coordinates.',
+      timeout:
+        'Your location wasn’t found. Try again near a window, or paste coordinates.',
+      imprecise:
+        'Your location is too rough for a pin. Allow precise location in Settings, or try again outdoors.',
+    },
     outsideKosovo: 'That position is outside Kosovo.',
     pasteLabel: 'Coordinates or maps link',
     pasteHint:

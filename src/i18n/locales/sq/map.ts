@@ -30,10 +30,14 @@ export const map: Translation<typeof english> = {
     exactTitle: 'Pikë e saktë',
     undo: 'Zhbëj',
     useLocation: 'Përdor vendndodhjen time',
-    locationDenied:
-      'Vizita nuk ka leje për vendndodhjen. Lejojeni te cilësimet ose ngjitni koordinatat.',
-    locationTimeout:
-      'Vendndodhja nuk u gjet. Provoni sërish afër dritares ose ngjitni koordinatat.',
+    location: {
+      denied:
+        'Vizita nuk ka leje për vendndodhjen. Lejojeni te cilësimet ose ngjitni koordinatat.',
+      timeout:
+        'Vendndodhja nuk u gjet. Provoni sërish afër dritares ose ngjitni koordinatat.',
+      imprecise:
+        'Vendndodhja nuk është mjaft e saktë. Lejoni vendndodhjen e saktë te cilësimet ose provoni sërish jashtë.',
+    },
     outsideKosovo: 'Ky vend është jashtë Kosovës.',
     pasteLabel: 'Koordinatat ose linku i hartës',
     pasteHint:

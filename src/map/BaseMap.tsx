@@ -2,7 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useMapColors} from '../theme/mapColors';
-import {type AnchoredBox, listLabels, placeLabels} from './labels';
+import {
+  type AnchoredBox,
+  listLabels,
+  type PlacedLabel,
+  placeLabels,
+} from './labels';
 import {MapLabel} from './MapLabel';
 import {MapTile} from './MapTile';
 import {getTileKey} from './tileFormat';
@@ -14,10 +19,16 @@ type Props = {
   viewport: Viewport;
   /** Areas that labels keep clear of. */
   markers: AnchoredBox[];
+  isLabelShown?(label: PlacedLabel): boolean;
 };
 
 /** The visible tiles and their labels. Screen readers skip them. */
-export function BaseMap({frame, viewport, markers}: Props) {
+export function BaseMap({
+  frame,
+  viewport,
+  markers,
+  isLabelShown = () => true,
+}: Props) {
   const {i18n} = useTranslation();
   const colors = useMapColors();
   const labels = placeLabels(
@@ -31,7 +42,7 @@ export function BaseMap({frame, viewport, markers}: Props) {
       {listVisibleTiles(viewport).map(address => (
         <MapTile key={getTileKey(address)} {...address} frame={frame} />
       ))}
-      {labels.map(label => (
+      {labels.filter(isLabelShown).map(label => (
         <MapLabel key={label.key} label={label} frame={frame} />
       ))}
     </View>

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   header: {flex: 1, gap: spacing.small, pointerEvents: 'box-none'},
-  footer: {flexShrink: 1, paddingHorizontal: spacing.margin},
+  footer: {flexShrink: 1, maxHeight: '60%', paddingHorizontal: spacing.margin},
   legend: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -5,12 +5,16 @@ import {Touchable} from '../components';
 import {spacing} from '../theme';
 import {useMapColors} from '../theme/mapColors';
 import {BaseMap} from './BaseMap';
+import {toScreenPoint} from './camera';
+import type {AnchoredBox} from './labels';
 import {MapAnchor} from './MapAnchor';
 import {MapCaption} from './MapCaption';
 import {getPinBox, PinIcon} from './PinIcon';
-import type {Coordinates} from './projection';
+import type {Coordinates, Point, Size} from './projection';
 import {DETAIL_ZOOM} from './tileSet';
 import {useMap} from './useMap';
+
+const ATTRIBUTION_HEIGHT = 16;
 
 type Props = {position: Coordinates; onPress(): void};
 
@@ -40,7 +44,13 @@ function StillMap({position}: {position: Coordinates}) {
       style={[styles.map, {backgroundColor: colors.land}]}>
       {view && (
         <>
-          <BaseMap {...view} markers={[pinBox]} />
+          <BaseMap
+            {...view}
+            markers={[pinBox]}
+            isLabelShown={label =>
+              isUnclipped(label, pinBox.point, view.frame.size)
+            }
+          />
           <MapAnchor frame={view.frame} {...pinBox}>
             <PinIcon isSelected />
           </MapAnchor>
@@ -50,6 +60,22 @@ function StillMap({position}: {position: Coordinates}) {
         <MapCaption>{t('map.attribution')}</MapCaption>
       </View>
     </View>
+  );
+}
+
+/** A still map cannot be panned to a label that its edge or attribution cuts off. */
+function isUnclipped(
+  {point, box}: AnchoredBox,
+  center: Point,
+  size: Size,
+): boolean {
+  const {x, y} = toScreenPoint(point, {...center, zoom: DETAIL_ZOOM}, size);
+  const top = y + box.offsetY - box.height / 2;
+  return (
+    x >= box.width / 2 &&
+    x <= size.width - box.width / 2 &&
+    top >= 0 &&
+    top + box.height <= size.height - ATTRIBUTION_HEIGHT
   );
 }
 

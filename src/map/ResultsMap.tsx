@@ -38,6 +38,9 @@ const FIT_PADDING: Padding = {top: 104, bottom: 64, horizontal: 44};
 /** One step past DETAIL_ZOOM separates most pins of one town. */
 const MAX_FIT_ZOOM = DETAIL_ZOOM + 1;
 
+/** The share of the map's height that stays visible above the selection. */
+const UNCOVERED_RATIO = {card: 0.45, list: 0.22};
+
 export function ResultsMap<Provider extends MapItem & {name: string}>({
   providers,
   fitKey,
@@ -82,7 +85,10 @@ export function ResultsMap<Provider extends MapItem & {name: string}>({
       });
     } else {
       setSelectedIds(items.map(({id}) => id));
-      map.revealPoint(point);
+      map.revealPoint(
+        point,
+        items.length > 1 ? UNCOVERED_RATIO.list : UNCOVERED_RATIO.card,
+      );
     }
   };
 

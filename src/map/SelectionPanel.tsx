@@ -25,7 +25,7 @@ export function SelectionPanel<Provider extends {id: string; name: string}>({
   useAnnouncement(isList ? title : providers[0]?.name);
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isList && styles.listPanel]}>
       {isList && (
         <View style={styles.heading}>
           <Text
@@ -62,6 +62,7 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
   },
+  listPanel: {borderWidth: 1, borderColor: colors.cardBorder},
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,12 +27,11 @@ export type MapController = {
   view?: {frame: MapFrame; viewport: Viewport};
   handleLayout(event: LayoutChangeEvent): void;
   showFocus(focus: Focus): void;
-  /** Pans `point` out of the lower part of the map, which a footer can cover. */
-  revealPoint(point: Point): void;
+  /** Pans until `point` lies in the top `heightRatio` of the map. */
+  revealPoint(point: Point, heightRatio: number): void;
 };
 
 const ANIMATION_DURATION_MS = 320;
-const UNCOVERED_HEIGHT_RATIO = 0.5;
 const EASING = Easing.out(Easing.cubic);
 
 /** Reanimated skips the animation when the system asks for reduced motion. */
@@ -87,10 +86,10 @@ export function useMap(initialFocus: Focus): MapController {
     }
   };
 
-  const revealPoint = (point: Point) => {
+  const revealPoint = (point: Point, heightRatio: number) => {
     if (size) {
       const {y} = toScreenPoint(point, camera.get(), size);
-      const offsetY = Math.min(size.height * UNCOVERED_HEIGHT_RATIO - y, 0);
+      const offsetY = Math.min(size.height * heightRatio - y, 0);
       animateCamera(camera, panCamera(camera.get(), {x: 0, y: offsetY}));
     }
   };

@@ -3,7 +3,7 @@ export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   scale: 'Map scale: {{distance}}',
-  attribution: '© OpenStreetMap contributors, GeoNames',
+  attribution: '© OpenStreetMap, GeoNames',
   userPosition: 'Your location',
   openMap: 'Open the map',
   cluster_one: '{{count}} provider, zoom in',
@@ -39,7 +39,7 @@ export const map = {
     pasteLabel: 'Coordinates or maps link',
     pasteHint:
       'In your maps app, press and hold your entrance, then copy the coordinates.',
-    pastePlaceholder: '42.6633, 21.1622',
+    pastePlaceholder: 'e.g. 42.6633, 21.1622',
     noCoordinates: 'Enter coordinates like 42.6633, 21.1622.',
     linkWithoutCoordinates:
       'This link has no coordinates. Open it, press and hold the place, then copy its coordinates.',

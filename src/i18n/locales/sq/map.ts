@@ -6,7 +6,7 @@ export const map: Translation<typeof english> = {
   zoomIn: 'Zmadho',
   zoomOut: 'Zvogëlo',
   scale: 'Shkalla e hartës: {{distance}}',
-  attribution: '© Kontribuesit e OpenStreetMap, GeoNames',
+  attribution: '© OpenStreetMap, GeoNames',
   userPosition: 'Vendndodhja juaj',
   openMap: 'Hap hartën',
   cluster_one: '{{count}} rezultat, zmadho',
@@ -42,7 +42,7 @@ export const map: Translation<typeof english> = {
     pasteLabel: 'Koordinatat ose linku i hartës',
     pasteHint:
       'Në aplikacionin e hartave, mbani të shtypur hyrjen tuaj dhe kopjoni koordinatat.',
-    pastePlaceholder: '42.6633, 21.1622',
+    pastePlaceholder: 'p.sh. 42.6633, 21.1622',
     noCoordinates: 'Shkruani koordinata si 42.6633, 21.1622.',
     linkWithoutCoordinates:
       'Ky link nuk ka koordinata. Hapeni, mbani të shtypur vendin dhe kopjoni koordinatat.',

@@ -1865,10 +1865,12 @@ components:
 
     SlotDay:
       type: object
-      additionalProperties: false
-      required: [date, slots]
+      required: [date, closed, slots]
       properties:
         date: {$ref: '#/components/schemas/LocalDate'}
+        closed:
+          type: boolean
+          description: The day has no working hours, or all of them are blocked.
         slots:
           type: array
           items: {$ref: '#/components/schemas/Slot'}
@@ -2038,10 +2040,12 @@ components:
 
     AgendaDay:
       type: object
-      additionalProperties: false
-      required: [date, appointmentCount]
+      required: [date, closed, appointmentCount]
       properties:
         date: {$ref: '#/components/schemas/LocalDate'}
+        closed:
+          type: boolean
+          description: The day has no working hours, or all of them are blocked.
         appointmentCount: {type: integer}
 
     AgendaDays:

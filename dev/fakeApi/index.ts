@@ -6,6 +6,7 @@ import {FakeLiveServer} from './FakeLiveServer';
 import {addNotificationRoutes} from './notificationRoutes';
 import type {FakeState} from './state';
 
+export * from './appointmentBuilders';
 export * from './builders';
 export * from './FakeApi';
 export * from './state';

@@ -1,17 +1,17 @@
-import {baseApi as api} from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
+  endpoints: (build) => ({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({url: `/healthz`}),
+      query: () => ({ url: `/healthz` }),
     }),
     getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
-      query: () => ({url: `/readyz`}),
+      query: () => ({ url: `/readyz` }),
     }),
     getPrivacyPage: build.query<
       GetPrivacyPageApiResponse,
       GetPrivacyPageApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/privacy`,
         params: {
           language: queryArg.language,
@@ -22,7 +22,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetAccountDeletionPageApiResponse,
       GetAccountDeletionPageApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/account-deletion`,
         params: {
           language: queryArg.language,
@@ -30,39 +30,39 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
-      query: () => ({url: `/cities`}),
+      query: () => ({ url: `/cities` }),
     }),
     listSpecialties: build.query<
       ListSpecialtiesApiResponse,
       ListSpecialtiesApiArg
     >({
-      query: () => ({url: `/specialties`}),
+      query: () => ({ url: `/specialties` }),
     }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/code/request`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.codeRequestInput,
       }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/signup`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.signUpInput,
       }),
     }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/login`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.loginInput,
       }),
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/code/verify`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.codeVerifyInput,
       }),
     }),
@@ -70,25 +70,25 @@ const injectedRtkApi = api.injectEndpoints({
       ResetPasswordApiResponse,
       ResetPasswordApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/password/reset`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.passwordResetInput,
       }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-      query: () => ({url: `/auth/logout`, method: 'POST'}),
+      query: () => ({ url: `/auth/logout`, method: "POST" }),
     }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
-      query: () => ({url: `/me`}),
+      query: () => ({ url: `/me` }),
     }),
     updateAccount: build.mutation<
       UpdateAccountApiResponse,
       UpdateAccountApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/me`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.accountInput,
       }),
     }),
@@ -96,26 +96,26 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteAccountApiResponse,
       DeleteAccountApiArg
     >({
-      query: () => ({url: `/me`, method: 'DELETE'}),
+      query: () => ({ url: `/me`, method: "DELETE" }),
     }),
     changePassword: build.mutation<
       ChangePasswordApiResponse,
       ChangePasswordApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/me/password`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.passwordChangeInput,
       }),
     }),
     exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
-      query: () => ({url: `/me/export`}),
+      query: () => ({ url: `/me/export` }),
     }),
     searchProviders: build.query<
       SearchProvidersApiResponse,
       SearchProvidersApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers`,
         params: {
           q: queryArg.q,
@@ -135,51 +135,51 @@ const injectedRtkApi = api.injectEndpoints({
       CreateProviderApiResponse,
       CreateProviderApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.providerInput,
       }),
     }),
     getProvider: build.query<GetProviderApiResponse, GetProviderApiArg>({
-      query: queryArg => ({url: `/providers/${queryArg.id}`}),
+      query: (queryArg) => ({ url: `/providers/${queryArg.id}` }),
     }),
     updateProvider: build.mutation<
       UpdateProviderApiResponse,
       UpdateProviderApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.providerInput,
       }),
     }),
     getListing: build.query<GetListingApiResponse, GetListingApiArg>({
-      query: queryArg => ({url: `/providers/${queryArg.id}/listing`}),
+      query: (queryArg) => ({ url: `/providers/${queryArg.id}/listing` }),
     }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/photo`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.body,
       }),
     }),
     deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/photo`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
-      query: queryArg => ({url: `/photos/${queryArg.name}`}),
+      query: (queryArg) => ({ url: `/photos/${queryArg.name}` }),
     }),
     reportProvider: build.mutation<
       ReportProviderApiResponse,
       ReportProviderApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/reports`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.reportInput,
       }),
     }),
@@ -187,17 +187,17 @@ const injectedRtkApi = api.injectEndpoints({
       GeocodeAddressApiResponse,
       GeocodeAddressApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/geocode`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.geocodeInput,
       }),
     }),
     listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/slots`,
         params: {
-          from: queryArg['from'],
+          from: queryArg["from"],
           serviceId: queryArg.serviceId,
         },
       }),
@@ -206,24 +206,24 @@ const injectedRtkApi = api.injectEndpoints({
       ListStaffSlotsApiResponse,
       ListStaffSlotsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/staff-slots`,
         params: {
-          from: queryArg['from'],
+          from: queryArg["from"],
           serviceId: queryArg.serviceId,
         },
       }),
     }),
     getSchedule: build.query<GetScheduleApiResponse, GetScheduleApiArg>({
-      query: queryArg => ({url: `/providers/${queryArg.id}/schedule`}),
+      query: (queryArg) => ({ url: `/providers/${queryArg.id}/schedule` }),
     }),
     updateSchedule: build.mutation<
       UpdateScheduleApiResponse,
       UpdateScheduleApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/schedule`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.schedule,
       }),
     }),
@@ -231,9 +231,9 @@ const injectedRtkApi = api.injectEndpoints({
       ListAffectedBookingsApiResponse,
       ListAffectedBookingsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/schedule/affected-bookings`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.scheduleChangeInput,
         params: {
           page: queryArg.page,
@@ -244,15 +244,15 @@ const injectedRtkApi = api.injectEndpoints({
       ListBlockedDatesApiResponse,
       ListBlockedDatesApiArg
     >({
-      query: queryArg => ({url: `/providers/${queryArg.id}/blocked-dates`}),
+      query: (queryArg) => ({ url: `/providers/${queryArg.id}/blocked-dates` }),
     }),
     createBlockedDates: build.mutation<
       CreateBlockedDatesApiResponse,
       CreateBlockedDatesApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/blocked-dates`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.blockedDatesInput,
       }),
     }),
@@ -260,19 +260,19 @@ const injectedRtkApi = api.injectEndpoints({
       DeleteBlockedDateApiResponse,
       DeleteBlockedDateApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/blocked-dates/${queryArg.blockedDateId}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     listHolidays: build.query<ListHolidaysApiResponse, ListHolidaysApiArg>({
-      query: () => ({url: `/holidays`}),
+      query: () => ({ url: `/holidays` }),
     }),
     listCalendars: build.query<ListCalendarsApiResponse, ListCalendarsApiArg>({
-      query: () => ({url: `/calendars`}),
+      query: () => ({ url: `/calendars` }),
     }),
     getAgenda: build.query<GetAgendaApiResponse, GetAgendaApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/agenda`,
         params: {
           date: queryArg.date,
@@ -284,16 +284,16 @@ const injectedRtkApi = api.injectEndpoints({
       ListAgendaDaysApiResponse,
       ListAgendaDaysApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/agenda/days`,
         params: {
-          from: queryArg['from'],
+          from: queryArg["from"],
           providerId: queryArg.providerId,
         },
       }),
     }),
     listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/bookings`,
         params: {
           period: queryArg.period,
@@ -306,12 +306,12 @@ const injectedRtkApi = api.injectEndpoints({
       CreateBookingApiResponse,
       CreateBookingApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/bookings`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.bookingInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
@@ -319,26 +319,26 @@ const injectedRtkApi = api.injectEndpoints({
       CreateStaffBookingApiResponse,
       CreateStaffBookingApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/bookings`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.staffBookingInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
     getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
-      query: queryArg => ({url: `/bookings/${queryArg.id}`}),
+      query: (queryArg) => ({ url: `/bookings/${queryArg.id}` }),
     }),
     listRescheduleSlots: build.query<
       ListRescheduleSlotsApiResponse,
       ListRescheduleSlotsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/bookings/${queryArg.id}/slots`,
         params: {
-          from: queryArg['from'],
+          from: queryArg["from"],
         },
       }),
     }),
@@ -346,9 +346,9 @@ const injectedRtkApi = api.injectEndpoints({
       CancelBookingApiResponse,
       CancelBookingApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/bookings/${queryArg.id}/cancel`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.cancellationInput,
       }),
     }),
@@ -356,9 +356,9 @@ const injectedRtkApi = api.injectEndpoints({
       RescheduleBookingApiResponse,
       RescheduleBookingApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/bookings/${queryArg.id}/reschedule`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.rescheduleInput,
       }),
     }),
@@ -366,14 +366,14 @@ const injectedRtkApi = api.injectEndpoints({
       SetEarlierSlotAlertApiResponse,
       SetEarlierSlotAlertApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/bookings/${queryArg.id}/earlier-slot-alert`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.earlierSlotAlertInput,
       }),
     }),
     listRequests: build.query<ListRequestsApiResponse, ListRequestsApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/requests`,
         params: {
           state: queryArg.state,
@@ -386,23 +386,23 @@ const injectedRtkApi = api.injectEndpoints({
       CreateRequestApiResponse,
       CreateRequestApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/requests`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.requestInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
     getRequest: build.query<GetRequestApiResponse, GetRequestApiArg>({
-      query: queryArg => ({url: `/requests/${queryArg.id}`}),
+      query: (queryArg) => ({ url: `/requests/${queryArg.id}` }),
     }),
     getRequestOverlap: build.query<
       GetRequestOverlapApiResponse,
       GetRequestOverlapApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/requests/${queryArg.id}/overlap`,
         params: {
           proposedStart: queryArg.proposedStart,
@@ -413,9 +413,9 @@ const injectedRtkApi = api.injectEndpoints({
       AcceptRequestApiResponse,
       AcceptRequestApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/requests/${queryArg.id}/accept`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.acceptanceInput,
       }),
     }),
@@ -423,9 +423,9 @@ const injectedRtkApi = api.injectEndpoints({
       DeclineRequestApiResponse,
       DeclineRequestApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/requests/${queryArg.id}/decline`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.providerNoteInput,
       }),
     }),
@@ -433,22 +433,22 @@ const injectedRtkApi = api.injectEndpoints({
       CancelRequestApiResponse,
       CancelRequestApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/requests/${queryArg.id}/cancel`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.providerNoteInput,
       }),
     }),
     getClinicTeam: build.query<GetClinicTeamApiResponse, GetClinicTeamApiArg>({
-      query: queryArg => ({url: `/clinics/${queryArg.id}/team`}),
+      query: (queryArg) => ({ url: `/clinics/${queryArg.id}/team` }),
     }),
     createClinicProfessional: build.mutation<
       CreateClinicProfessionalApiResponse,
       CreateClinicProfessionalApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/clinics/${queryArg.id}/professionals`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.providerInput,
       }),
     }),
@@ -456,9 +456,9 @@ const injectedRtkApi = api.injectEndpoints({
       CreateInvitationApiResponse,
       CreateInvitationApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/clinics/${queryArg.id}/invitations`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.invitationInput,
       }),
     }),
@@ -466,25 +466,25 @@ const injectedRtkApi = api.injectEndpoints({
       RemoveClinicManagerApiResponse,
       RemoveClinicManagerApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/clinics/${queryArg.id}/managers/${queryArg.membershipId}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     unlinkProvider: build.mutation<
       UnlinkProviderApiResponse,
       UnlinkProviderApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/providers/${queryArg.id}/clinic`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     listInvitations: build.query<
       ListInvitationsApiResponse,
       ListInvitationsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/invitations`,
         params: {
           page: queryArg.page,
@@ -495,34 +495,34 @@ const injectedRtkApi = api.injectEndpoints({
       AcceptInvitationApiResponse,
       AcceptInvitationApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/invitations/${queryArg.id}/accept`,
-        method: 'PATCH',
+        method: "PATCH",
       }),
     }),
     declineInvitation: build.mutation<
       DeclineInvitationApiResponse,
       DeclineInvitationApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/invitations/${queryArg.id}/decline`,
-        method: 'PATCH',
+        method: "PATCH",
       }),
     }),
     revokeInvitation: build.mutation<
       RevokeInvitationApiResponse,
       RevokeInvitationApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/invitations/${queryArg.id}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     listNotifications: build.query<
       ListNotificationsApiResponse,
       ListNotificationsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/notifications`,
         params: {
           page: queryArg.page,
@@ -533,24 +533,24 @@ const injectedRtkApi = api.injectEndpoints({
       MarkAllNotificationsReadApiResponse,
       MarkAllNotificationsReadApiArg
     >({
-      query: () => ({url: `/notifications/read`, method: 'PATCH'}),
+      query: () => ({ url: `/notifications/read`, method: "PATCH" }),
     }),
     markNotificationRead: build.mutation<
       MarkNotificationReadApiResponse,
       MarkNotificationReadApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/notifications/${queryArg.id}/read`,
-        method: 'PATCH',
+        method: "PATCH",
       }),
     }),
     streamEvents: build.query<StreamEventsApiResponse, StreamEventsApiArg>({
-      query: () => ({url: `/events`}),
+      query: () => ({ url: `/events` }),
     }),
   }),
   overrideExisting: false,
 });
-export {injectedRtkApi as generatedApi};
+export { injectedRtkApi as generatedApi };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 OK */ Health;
@@ -614,8 +614,8 @@ export type SearchProvidersApiArg = {
   kind?: ProviderKind;
   language?: SpokenLanguage;
   /** Has a free slot today, or today through the day after tomorrow. */
-  availability?: 'today' | 'threeDays';
-  sort?: 'relevance' | 'soonest';
+  availability?: "today" | "threeDays";
+  sort?: "relevance" | "soonest";
   /** Starts at 1; a page holds 20 items. */
   page?: number;
 };
@@ -729,7 +729,7 @@ export type ListAgendaDaysApiArg = {
 export type ListBookingsApiResponse = /** status 200 OK */ BookingList;
 export type ListBookingsApiArg = {
   /** `upcoming` is confirmed and not ended, soonest first; `past` is the rest, latest first. Without it, all bookings, latest first. */
-  period?: 'upcoming' | 'past';
+  period?: "upcoming" | "past";
   /** Restricts the result to one calendar. */
   providerId?: string;
   /** Starts at 1; a page holds 20 items. */
@@ -738,14 +738,14 @@ export type ListBookingsApiArg = {
 export type CreateBookingApiResponse = /** status 201 Created */ Booking;
 export type CreateBookingApiArg = {
   /** A retry with the same key returns the first result; the same key with another body gives 422. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   bookingInput: BookingInput;
 };
 export type CreateStaffBookingApiResponse = /** status 201 Created */ Booking;
 export type CreateStaffBookingApiArg = {
   id: string;
   /** A retry with the same key returns the first result; the same key with another body gives 422. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   staffBookingInput: StaffBookingInput;
 };
 export type GetBookingApiResponse = /** status 200 OK */ Booking;
@@ -777,7 +777,7 @@ export type ListRequestsApiResponse =
   /** status 200 OK */ AppointmentRequestList;
 export type ListRequestsApiArg = {
   /** `open` is pending (oldest first), then accepted and not ended (soonest first); `closed` is the rest, latest first. Without it, all requests, latest first. */
-  state?: 'open' | 'closed';
+  state?: "open" | "closed";
   /** Restricts the result to one calendar. */
   providerId?: string;
   /** Starts at 1; a page holds 20 items. */
@@ -787,7 +787,7 @@ export type CreateRequestApiResponse =
   /** status 201 Created */ AppointmentRequest;
 export type CreateRequestApiArg = {
   /** A retry with the same key returns the first result; the same key with another body gives 422. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   requestInput: RequestInput;
 };
 export type GetRequestApiResponse = /** status 200 OK */ AppointmentRequest;
@@ -873,58 +873,58 @@ export type Health = {
   status: string;
 };
 export type ProblemCode =
-  | 'malformed_request'
-  | 'validation_failed'
-  | 'unauthorized'
-  | 'forbidden'
-  | 'not_found'
-  | 'method_not_allowed'
-  | 'conflict'
-  | 'payload_too_large'
-  | 'rate_limited'
-  | 'internal_error'
-  | 'unavailable'
-  | 'invalid_credentials'
-  | 'invalid_code'
-  | 'email_taken'
-  | 'display_name_required'
-  | 'idempotency_key_reused'
-  | 'slot_not_offered'
-  | 'bookings_disabled'
-  | 'requests_disabled'
-  | 'booking_limit_reached'
-  | 'request_limit_reached'
-  | 'cancellation_window_closed'
-  | 'appointment_closed'
-  | 'request_expired'
-  | 'profile_limit_reached'
-  | 'report_limit_reached'
-  | 'list_limit_reached'
-  | 'unsupported_image'
-  | 'image_too_large'
-  | 'already_linked'
-  | 'already_member'
-  | 'already_invited'
-  | 'invitation_closed'
-  | 'last_manager';
+  | "malformed_request"
+  | "validation_failed"
+  | "unauthorized"
+  | "forbidden"
+  | "not_found"
+  | "method_not_allowed"
+  | "conflict"
+  | "payload_too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "unavailable"
+  | "invalid_credentials"
+  | "invalid_code"
+  | "email_taken"
+  | "display_name_required"
+  | "idempotency_key_reused"
+  | "slot_not_offered"
+  | "bookings_disabled"
+  | "requests_disabled"
+  | "booking_limit_reached"
+  | "request_limit_reached"
+  | "cancellation_window_closed"
+  | "appointment_closed"
+  | "request_expired"
+  | "profile_limit_reached"
+  | "report_limit_reached"
+  | "list_limit_reached"
+  | "unsupported_image"
+  | "image_too_large"
+  | "already_linked"
+  | "already_member"
+  | "already_invited"
+  | "invitation_closed"
+  | "last_manager";
 export type FieldErrorCode =
-  | 'required'
-  | 'invalid'
-  | 'unknown_field'
-  | 'too_short'
-  | 'too_long'
-  | 'too_few'
-  | 'too_many'
-  | 'out_of_range'
-  | 'invalid_email'
-  | 'invalid_phone'
-  | 'invalid_price'
-  | 'incorrect_password'
-  | 'outside_kosovo'
-  | 'end_before_start'
-  | 'overlapping'
-  | 'in_past'
-  | 'duplicate';
+  | "required"
+  | "invalid"
+  | "unknown_field"
+  | "too_short"
+  | "too_long"
+  | "too_few"
+  | "too_many"
+  | "out_of_range"
+  | "invalid_email"
+  | "invalid_phone"
+  | "invalid_price"
+  | "incorrect_password"
+  | "outside_kosovo"
+  | "end_before_start"
+  | "overlapping"
+  | "in_past"
+  | "duplicate";
 export type FieldError = {
   /** Dotted path of the field, such as `services.0.priceEur`. */
   field: string;
@@ -938,7 +938,7 @@ export type Problem = {
   detail?: string;
   errors?: FieldError[];
 };
-export type Language = 'sq' | 'en';
+export type Language = "sq" | "en";
 export type City = {
   id: string;
   /** The Albanian name. */
@@ -980,8 +980,8 @@ export type User = {
   lastContactPhone?: string;
   createdAt: string;
 };
-export type Role = 'patient' | 'professional' | 'clinicManager';
-export type ReviewState = 'inReview' | 'published' | 'rejected' | 'hidden';
+export type Role = "patient" | "professional" | "clinicManager";
+export type ReviewState = "inReview" | "published" | "rejected" | "hidden";
 export type Membership = {
   id: string;
   userId: string;
@@ -1038,7 +1038,7 @@ export type PasswordChangeInput = {
 export type AccountExport = {
   [key: string]: any;
 };
-export type ProviderKind = 'professional' | 'clinic';
+export type ProviderKind = "professional" | "clinic";
 export type ProviderCard = {
   id: string;
   kind: ProviderKind;
@@ -1064,20 +1064,20 @@ export type ProviderCardList = {
   correctedQuery?: string;
 };
 export type SpokenLanguage =
-  | 'sq'
-  | 'en'
-  | 'sr'
-  | 'de'
-  | 'tr'
-  | 'bs'
-  | 'fr'
-  | 'it'
-  | 'mk'
-  | 'hr'
-  | 'es'
-  | 'ar'
-  | 'rom';
-export type ProviderStatus = 'pending' | 'published' | 'hidden';
+  | "sq"
+  | "en"
+  | "sr"
+  | "de"
+  | "tr"
+  | "bs"
+  | "fr"
+  | "it"
+  | "mk"
+  | "hr"
+  | "es"
+  | "ar"
+  | "rom";
+export type ProviderStatus = "pending" | "published" | "hidden";
 export type Service = {
   id: string;
   providerId: string;
@@ -1147,13 +1147,13 @@ export type CreatedProvider = {
   membership: Membership;
 };
 export type PinSource =
-  | 'imported'
-  | 'device'
-  | 'coordinates'
-  | 'street'
-  | 'streetMap'
-  | 'town'
-  | 'map';
+  | "imported"
+  | "device"
+  | "coordinates"
+  | "street"
+  | "streetMap"
+  | "town"
+  | "map";
 export type ServiceInput = {
   /** Keeps an existing service. */
   id?: string;
@@ -1194,17 +1194,17 @@ export type Listing = {
   licenceNumber?: string;
 };
 export type ReportReason =
-  | 'wrongDetails'
-  | 'closed'
-  | 'duplicate'
-  | 'notLicensed'
-  | 'inappropriate'
-  | 'other';
+  | "wrongDetails"
+  | "closed"
+  | "duplicate"
+  | "notLicensed"
+  | "inappropriate"
+  | "other";
 export type ReportInput = {
   reason: ReportReason;
   details?: string;
 };
-export type MatchPrecision = 'street' | 'neighbourhood' | 'village' | 'town';
+export type MatchPrecision = "street" | "neighbourhood" | "village" | "town";
 export type GeocodeResult = {
   lat: number;
   lng: number;
@@ -1223,6 +1223,8 @@ export type Slot = {
 };
 export type SlotDay = {
   date: LocalDate;
+  /** The day has no working hours, or all of them are blocked. */
+  closed: boolean;
   slots: Slot[];
 };
 export type SlotDays = {
@@ -1235,7 +1237,7 @@ export type Schedule = {
   weeklyHours: WeeklyInterval[];
 };
 export type BookingStatus =
-  'confirmed' | 'cancelledByPatient' | 'cancelledByProvider' | 'completed';
+  "confirmed" | "cancelledByPatient" | "cancelledByProvider" | "completed";
 export type Booking = {
   id: string;
   providerId: string;
@@ -1249,7 +1251,7 @@ export type Booking = {
   end: string;
   note?: string;
   status: BookingStatus;
-  source: 'online' | 'staff';
+  source: "online" | "staff";
   /** Absent after the patient deleted their account. */
   patientName?: string;
   /** The child or relative who attends. */
@@ -1302,13 +1304,13 @@ export type BlockedDatesInput = {
 export type Holiday = {
   date: LocalDate;
   key:
-    | 'newYear'
-    | 'orthodoxChristmas'
-    | 'independenceDay'
-    | 'constitutionDay'
-    | 'labourDay'
-    | 'europeDay'
-    | 'catholicChristmas';
+    | "newYear"
+    | "orthodoxChristmas"
+    | "independenceDay"
+    | "constitutionDay"
+    | "labourDay"
+    | "europeDay"
+    | "catholicChristmas";
 };
 export type HolidayList = {
   items: Holiday[];
@@ -1323,9 +1325,9 @@ export type CalendarList = {
   items: Calendar[];
   nextPage: NextPage;
 };
-export type PartOfDay = 'any' | 'morning' | 'afternoon';
+export type PartOfDay = "any" | "morning" | "afternoon";
 export type RequestStatus =
-  'pending' | 'accepted' | 'declined' | 'cancelled' | 'expired';
+  "pending" | "accepted" | "declined" | "cancelled" | "expired";
 export type AppointmentRequest = {
   id: string;
   providerId: string;
@@ -1353,7 +1355,7 @@ export type AppointmentRequest = {
   provider: ProviderSummary;
 };
 export type AgendaItem = {
-  kind: 'booking' | 'request' | 'gap' | 'blocked';
+  kind: "booking" | "request" | "gap" | "blocked";
   providerId: string;
   start: string;
   end: string;
@@ -1368,6 +1370,8 @@ export type Agenda = {
 };
 export type AgendaDay = {
   date: LocalDate;
+  /** The day has no working hours, or all of them are blocked. */
+  closed: boolean;
   appointmentCount: number;
 };
 export type AgendaDays = {
@@ -1441,7 +1445,7 @@ export type TeamManager = {
   displayName: string;
   email: string;
 };
-export type InvitationKind = 'link' | 'manager' | 'ownership';
+export type InvitationKind = "link" | "manager" | "ownership";
 export type Invitation = {
   id: string;
   kind: InvitationKind;
@@ -1467,23 +1471,23 @@ export type InvitationList = {
   nextPage: NextPage;
 };
 export type NotificationType =
-  | 'bookingConfirmed'
-  | 'bookingReceived'
-  | 'bookingMoved'
-  | 'bookingCancelled'
-  | 'bookingReminder'
-  | 'earlierSlot'
-  | 'requestReceived'
-  | 'requestAccepted'
-  | 'requestDeclined'
-  | 'requestCancelled'
-  | 'requestExpired'
-  | 'requestReminder'
-  | 'addressChanged'
-  | 'invitationReceived'
-  | 'profilePublished'
-  | 'profileRejected'
-  | 'profileHidden';
+  | "bookingConfirmed"
+  | "bookingReceived"
+  | "bookingMoved"
+  | "bookingCancelled"
+  | "bookingReminder"
+  | "earlierSlot"
+  | "requestReceived"
+  | "requestAccepted"
+  | "requestDeclined"
+  | "requestCancelled"
+  | "requestExpired"
+  | "requestReminder"
+  | "addressChanged"
+  | "invitationReceived"
+  | "profilePublished"
+  | "profileRejected"
+  | "profileHidden";
 export type Notification = {
   id: string;
   type: NotificationType;
@@ -1507,11 +1511,11 @@ export type NotificationList = {
   unreadCount: number;
 };
 export type LiveCommand = {
-  type: 'authenticate' | 'watchSlots';
+  type: "authenticate" | "watchSlots";
   token?: string;
   providerIds?: string[];
 };
 export type LiveEvent = {
-  topic: 'ready' | 'appointments' | 'notifications' | 'account' | 'slots';
+  topic: "ready" | "appointments" | "notifications" | "account" | "slots";
   providerId?: string;
 };

@@ -16,7 +16,7 @@ interface OptionRowProps extends Pick<
 export function OptionRow({
   selected,
   multiple,
-  trailing = null,
+  trailing,
   ...rowProps
 }: OptionRowProps) {
   const styles = useStyles();
@@ -25,7 +25,13 @@ export function OptionRow({
       {...rowProps}
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
-      trailing={selected ? <Icon name="check-circle" size={24} /> : trailing}
+      trailing={
+        selected ? (
+          <Icon name="check-circle" size={24} />
+        ) : (
+          (trailing ?? <Icon name="circle-outline" size={24} color="control" />)
+        )
+      }
       style={[styles.row, selected && styles.selected]}
     />
   );

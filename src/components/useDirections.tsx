@@ -4,6 +4,7 @@ import type {ProviderSummary} from '../api';
 import {useCatalog} from '../hooks/useCatalog';
 import {useLinks} from '../hooks/useLinks';
 import {Dialog} from './Dialog';
+import {Text} from './Text';
 
 type Destination = Pick<
   ProviderSummary,
@@ -29,16 +30,17 @@ export function useDirections() {
     <Dialog
       icon="map-marker-question-outline"
       title={t('common.links.approximateTitle')}
-      message={t('common.links.approximateMessage', {
-        address: formatAddress(unconfirmed),
-      })}
+      message={t('common.links.approximateMessage')}
       confirmLabel={t('common.links.openMaps')}
       onCancel={() => setUnconfirmed(undefined)}
       onConfirm={() => {
         setUnconfirmed(undefined);
         links.openDirections(unconfirmed);
-      }}
-    />
+      }}>
+      <Text centered weight="medium">
+        {formatAddress(unconfirmed)}
+      </Text>
+    </Dialog>
   );
 
   return {openDirections, directionsDialog};

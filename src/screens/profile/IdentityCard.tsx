@@ -16,6 +16,8 @@ import {spacing} from '../../theme';
 import {getToday, toLocalDate, toLocalTime} from '../../utils/time';
 import {useProviderSubtitle} from './useProviderSubtitle';
 
+const maxLargeNameLength = 30;
+
 /** Shows nothing once the change that the server predicted has passed, as on a stored profile. */
 function OpenStatus({provider: {openUntil, opensAt}}: {provider: Provider}) {
   const {t} = useTranslation();
@@ -57,7 +59,11 @@ export function IdentityCard({provider}: {provider: Provider | ProviderCard}) {
       <View style={styles.identity}>
         <ProviderAvatar provider={provider} size={80} />
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
+          <Text
+            role="heading"
+            variant={
+              provider.name.length > maxLargeNameLength ? 'title' : 'heading'
+            }>
             {provider.name}
           </Text>
           <Text variant="small" weight="medium" color="link">

@@ -27,7 +27,7 @@ function ServiceDetails({service}: {service: Service}) {
         {service.name}
         <Text
           variant="small"
-          color="secondary">{` · ${formatDuration(service.durationMin)}`}</Text>
+          color="secondary">{` · ${formatDuration(service.durationMin).replace(' ', '\u00a0')}`}</Text>
       </Text>
       {service.priceEur && (
         <Text weight="medium">{formatPrice(service.priceEur)}</Text>

@@ -50,7 +50,7 @@ export const common = {
     openFailed: 'No app on this device can open that.',
     approximateTitle: 'The pin is approximate',
     approximateMessage:
-      'Directions lead to the area, not the door. The address is:\n\n{{address}}',
+      'Directions lead to the area, not the door. The address is:',
     openMaps: 'Open maps',
   },
   emergency: {

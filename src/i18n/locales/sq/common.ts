@@ -53,8 +53,7 @@ export const common: Translation<typeof english> = {
     dialFailed: 'Kjo pajisje nuk bën thirrje. Numri është {{phone}}.',
     openFailed: 'Asnjë aplikacion në këtë pajisje nuk mund ta hapë.',
     approximateTitle: 'Lokacioni është i përafërt',
-    approximateMessage:
-      'Udhëzimet ju çojnë te zona, jo te dera. Adresa është:\n\n{{address}}',
+    approximateMessage: 'Udhëzimet ju çojnë te zona, jo te dera. Adresa është:',
     openMaps: 'Hap hartën',
   },
   emergency: {

@@ -41,12 +41,7 @@ export function ProfileContent({
       )}
       <LocationCard
         provider={provider}
-        onOpenMap={() =>
-          navigation.navigate('ProviderMap', {
-            providerId: provider.id,
-            provider,
-          })
-        }
+        onOpenMap={() => navigation.navigate('ProviderMap', {provider})}
       />
       {clinic && (
         <LinkedProvidersCard title={t('profile.clinic')} providers={[clinic]} />

@@ -6,38 +6,21 @@ import {
   Header,
   IconText,
   ProviderRow,
-  QueryContent,
   Screen,
-  ScrollContent,
-  Skeleton,
-  SkeletonBlock,
-  SkeletonRow,
   useDirections,
 } from '../../components';
 import {useCatalog} from '../../hooks/useCatalog';
-import {useProvider} from '../../hooks/useProvider';
 import {SinglePinMap} from '../../map/SinglePinMap';
 import type {ScreenProps} from '../../navigation/types';
-import {radii} from '../../theme';
 
 export function ProviderMapScreen({route}: ScreenProps<'ProviderMap'>) {
   const {t} = useTranslation();
-  const query = useProvider(route.params.providerId);
-  const provider = query.currentData;
-
+  const {provider} = route.params;
   return (
     <Screen
       header={<Header title={t('map.title')} />}
-      footer={provider && <Destination provider={provider} />}>
-      {provider ? (
-        <SinglePinMap position={provider} label={provider.name} />
-      ) : (
-        <ScrollContent>
-          <QueryContent query={query} skeleton={<MapSkeleton />}>
-            {() => null}
-          </QueryContent>
-        </ScrollContent>
-      )}
+      footer={<Destination provider={provider} />}>
+      <SinglePinMap position={provider} label={provider.name} />
     </Screen>
   );
 }
@@ -61,14 +44,5 @@ function Destination({provider}: {provider: Provider}) {
       />
       {directionsDialog}
     </>
-  );
-}
-
-function MapSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={360} radius={radii.card} />
-      <SkeletonRow avatarSize={44} />
-    </Skeleton>
   );
 }

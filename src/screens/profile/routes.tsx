@@ -9,7 +9,7 @@ export type ProfileRoutes = {
   Profile: {providerId: string; card?: ProviderCard};
   ReportListing: {providerId: string};
   /** `provider` saves a request, and lets an owner see an unpublished profile. */
-  ProviderMap: {providerId: string; provider?: Provider};
+  ProviderMap: {provider: Provider};
 };
 
 export const profileScreens = (

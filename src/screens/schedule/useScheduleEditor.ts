@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {api, isApiError, type Schedule, type WeeklyInterval} from '../../api';
+import {useAppDispatch} from '../../store/hooks';
+import {useScheduleChange} from './useScheduleChange';
+import {areSchedulesEqual} from './weeklyHours';
+
+/** The saved schedule of `providerId` under the user's unsaved draft. */
+export function useScheduleEditor(providerId: string) {
+  const dispatch = useAppDispatch();
+  const query = api.useGetScheduleQuery({id: providerId});
+  const [updateSchedule] = api.useUpdateScheduleMutation();
+  const change = useScheduleChange(providerId);
+  // By provider, because another screen can open a different calendar without asking.
+  const [drafts, setDrafts] = useState<Partial<Record<string, Schedule>>>({});
+  const saved = query.currentData;
+  const draft = drafts[providerId];
+
+  function setDraft(schedule: Schedule | undefined) {
+    change.clearError();
+    setDrafts(current => ({...current, [providerId]: schedule}));
+  }
+
+  async function saveDraft(schedule: Schedule) {
+    const result = await updateSchedule({id: providerId, schedule}).unwrap();
+    dispatch(api.util.updateQueryData('getSchedule', {id: providerId}, () => result));
+    setDraft(undefined);
+  }
+
+  /** The server names a refused interval by its index in the draft. */
+  function findErrorCode(interval: WeeklyInterval) {
+    const prefix = `weeklyHours.${draft?.weeklyHours.indexOf(interval)}.`;
+    const fieldErrors = isApiError(change.error) ? change.error.fieldErrors : [];
+    return fieldErrors.find(({field}) => field.startsWith(prefix))?.code;
+  }
+
+  return {
+    query,
+    change,
+    draft,
+    isDirty: draft !== undefined,
+    findErrorCode,
+    discard: () => setDraft(undefined),
+    edit(changes: Partial<Schedule>) {
+      if (saved) {
+        const edited = {...(draft ?? saved), ...changes};
+        setDraft(areSchedulesEqual(edited, saved) ? undefined : edited);
+      }
+    },
+    save() {
+      if (draft) {
+        void change.submit({weeklyHours: draft.weeklyHours}, () => saveDraft(draft));
+      }
+    },
+  };
+}

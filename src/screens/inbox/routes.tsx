@@ -1,10 +1,14 @@
 import {Stack} from '../../navigation/stack';
+import {MoveBookingScreen} from './MoveBookingScreen';
 import {StaffBookingDetailScreen} from './StaffBookingDetailScreen';
+import {StaffBookingFormScreen} from './StaffBookingFormScreen';
 import {StaffRequestDetailScreen} from './StaffRequestDetailScreen';
 
 export type InboxRoutes = {
   StaffBookingDetail: {bookingId: string};
   StaffRequestDetail: {requestId: string};
+  StaffBookingForm: {providerId: string; start?: string};
+  MoveBooking: {bookingId: string};
 };
 
 export const inboxScreens = (
@@ -17,5 +21,7 @@ export const inboxScreens = (
       name="StaffRequestDetail"
       component={StaffRequestDetailScreen}
     />
+    <Stack.Screen name="StaffBookingForm" component={StaffBookingFormScreen} />
+    <Stack.Screen name="MoveBooking" component={MoveBookingScreen} />
   </Stack.Group>
 );

@@ -2,10 +2,19 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {api, getErrorCode, type Booking} from '../../api';
-import {Button, FormTextField, Icon, ListRow, Notice, Sheet, SubmitButton, Text} from '../../components';
+import {
+  Button,
+  FormTextField,
+  Icon,
+  ListRow,
+  Notice,
+  Sheet,
+  SubmitButton,
+  Text,
+} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {CallButton} from '../inbox/CallButton';
-import {usePatientNames} from '../inbox/usePatientNames';
+import {useAppointmentNames} from '../inbox/useAppointmentNames';
 import {noteLimit, useNoteForm} from '../inbox/useNoteForm';
 
 export interface AffectedBookings {
@@ -21,7 +30,11 @@ interface AffectedBookingsSheetProps {
 }
 
 /** Saves a change, cancels the bookings that the user ticks, then lists the patients to phone. */
-export function AffectedBookingsSheet({affected, saveChange, onHidden}: AffectedBookingsSheetProps) {
+export function AffectedBookingsSheet({
+  affected,
+  saveChange,
+  onHidden,
+}: AffectedBookingsSheetProps) {
   const {t} = useTranslation();
   const [cancelBooking] = api.useCancelBookingMutation();
   const [isOpen, setIsOpen] = useState(true);
@@ -30,8 +43,12 @@ export function AffectedBookingsSheet({affected, saveChange, onHidden}: Affected
   const [closedIds, setClosedIds] = useState<string[]>([]);
   const [bookingsToCall, setBookingsToCall] = useState<Booking[]>();
   const [error, setError] = useState<unknown>();
-  const openBookings = affected.bookings.filter(({id}) => !closedIds.includes(id));
-  const selectedBookings = openBookings.filter(({id}) => selectedIds.includes(id));
+  const openBookings = affected.bookings.filter(
+    ({id}) => !closedIds.includes(id),
+  );
+  const selectedBookings = openBookings.filter(({id}) =>
+    selectedIds.includes(id),
+  );
   const count = selectedBookings.length;
   const form = useNoteForm({isRequired: count > 0});
   const {isSubmitting} = form.formState;
@@ -50,7 +67,10 @@ export function AffectedBookingsSheet({affected, saveChange, onHidden}: Affected
       setClosedIds(ids => [...ids, id]);
     }
     const urgentBookings = affected.bookings.filter(
-      booking => selectedIds.includes(booking.id) && booking.requiresCall && booking.contactPhone,
+      booking =>
+        selectedIds.includes(booking.id) &&
+        booking.requiresCall &&
+        booking.contactPhone,
     );
     if (urgentBookings.length > 0) {
       setBookingsToCall(urgentBookings);
@@ -80,23 +100,37 @@ export function AffectedBookingsSheet({affected, saveChange, onHidden}: Affected
   return (
     <Sheet
       {...sheetProps}
-      title={t('schedule.affected.title', {count: affected.bookings.length + affected.hiddenCount})}
+      title={t('schedule.affected.title', {
+        count: affected.bookings.length + affected.hiddenCount,
+      })}
       closeLabel={t(isSaved ? 'common.actions.close' : 'common.actions.back')}
       footer={
         <SubmitButton
           variant={count > 0 ? 'danger' : 'filled'}
-          label={count > 0 ? t('schedule.affected.saveAndCancel', {count}) : t('schedule.affected.saveAndKeep')}
+          label={
+            count > 0
+              ? t('schedule.affected.saveAndCancel', {count})
+              : t('schedule.affected.saveAndKeep')
+          }
           loading={isSubmitting}
           error={error}
           onPress={submit}
         />
       }>
-      {isSaved && error !== undefined && <Notice tone="warning" message={t('schedule.affected.partlyDone')} />}
+      {isSaved && error !== undefined && (
+        <Notice tone="warning" message={t('schedule.affected.partlyDone')} />
+      )}
       {affected.hiddenCount > 0 && (
-        <Notice message={t('schedule.affected.hidden', {count: affected.hiddenCount})} />
+        <Notice
+          message={t('schedule.affected.hidden', {count: affected.hiddenCount})}
+        />
       )}
       {openBookings.length > 0 && (
-        <Checklist bookings={openBookings} selectedIds={selectedIds} onChange={setSelectedIds} />
+        <Checklist
+          bookings={openBookings}
+          selectedIds={selectedIds}
+          onChange={setSelectedIds}
+        />
       )}
       {count > 0 && (
         <FormTextField
@@ -120,10 +154,12 @@ interface ChecklistProps {
 function Checklist({bookings, selectedIds, onChange}: ChecklistProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
-  const {getVisitorName} = usePatientNames();
+  const {getVisitorName} = useAppointmentNames();
   return (
     <View>
-      <Text variant="small" color="secondary">{t('schedule.affected.hint')}</Text>
+      <Text variant="small" color="secondary">
+        {t('schedule.affected.hint')}
+      </Text>
       {bookings.map(booking => {
         const isSelected = selectedIds.includes(booking.id);
         return (
@@ -133,21 +169,33 @@ function Checklist({bookings, selectedIds, onChange}: ChecklistProps) {
             aria-checked={isSelected}
             title={getVisitorName(booking)}
             description={formatDateTime(booking.start)}
-            trailing={<Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />}
+            trailing={
+              <Icon
+                name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                size={24}
+              />
+            }
             onPress={() =>
-              onChange(isSelected ? selectedIds.filter(id => id !== booking.id) : [...selectedIds, booking.id])
+              onChange(
+                isSelected
+                  ? selectedIds.filter(id => id !== booking.id)
+                  : [...selectedIds, booking.id],
+              )
             }
           />
         );
       })}
-      {bookings.length > 1 && bookings.some(({id}) => !selectedIds.includes(id)) && (
-        <Button
-          compact
-          variant="tonal"
-          label={t('schedule.affected.selectAll')}
-          onPress={() => onChange([...selectedIds, ...bookings.map(({id}) => id)])}
-        />
-      )}
+      {bookings.length > 1 &&
+        bookings.some(({id}) => !selectedIds.includes(id)) && (
+          <Button
+            compact
+            variant="tonal"
+            label={t('schedule.affected.selectAll')}
+            onPress={() =>
+              onChange([...selectedIds, ...bookings.map(({id}) => id)])
+            }
+          />
+        )}
     </View>
   );
 }
@@ -155,10 +203,12 @@ function Checklist({bookings, selectedIds, onChange}: ChecklistProps) {
 function CallList({bookings}: {bookings: Booking[]}) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
-  const {getVisitorName} = usePatientNames();
+  const {getVisitorName} = useAppointmentNames();
   return (
     <View>
-      <Text variant="small" color="secondary">{t('schedule.affected.callHint')}</Text>
+      <Text variant="small" color="secondary">
+        {t('schedule.affected.callHint')}
+      </Text>
       {bookings.map(booking => (
         <ListRow
           key={booking.id}

@@ -11,7 +11,12 @@ interface CalendarChipsProps {
 }
 
 /** Picks one of a clinic's calendars. It shows nothing when there is only one. */
-export function CalendarChips({calendars, selectedId, onSelect, onSelectAll}: CalendarChipsProps) {
+export function CalendarChips({
+  calendars,
+  selectedId,
+  onSelect,
+  onSelectAll,
+}: CalendarChipsProps) {
   const {t} = useTranslation();
   if (calendars.length < 2) {
     return null;
@@ -19,7 +24,12 @@ export function CalendarChips({calendars, selectedId, onSelect, onSelectAll}: Ca
   return (
     <ChipStrip>
       {onSelectAll && (
-        <Chip role="radio" label={t('schedule.allCalendars')} selected={selectedId === undefined} onPress={onSelectAll} />
+        <Chip
+          role="radio"
+          label={t('schedule.allCalendars')}
+          selected={selectedId === undefined}
+          onPress={onSelectAll}
+        />
       )}
       {calendars.map(({provider}) => (
         <Chip

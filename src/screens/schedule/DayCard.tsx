@@ -1,11 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {WeeklyInterval} from '../../api';
-import {Button, Card, IconButton, showToast, SwitchFace, Text, Touchable} from '../../components';
+import {
+  Button,
+  Card,
+  IconButton,
+  showToast,
+  SwitchFace,
+  Text,
+  Touchable,
+} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {minTouchSize, spacing} from '../../theme';
 import {HoursFields} from './HoursFields';
-import {closeDay, copyToWeekdays, listIntervals, openDay, suggestInterval} from './weeklyHours';
+import {
+  closeDay,
+  copyToWeekdays,
+  listIntervals,
+  openDay,
+  suggestInterval,
+} from './weeklyHours';
 
 interface DayCardProps {
   weekday: number;
@@ -15,7 +29,12 @@ interface DayCardProps {
   onChange(weeklyHours: WeeklyInterval[]): void;
 }
 
-export function DayCard({weekday, weeklyHours, getError, onChange}: DayCardProps) {
+export function DayCard({
+  weekday,
+  weeklyHours,
+  getError,
+  onChange,
+}: DayCardProps) {
   const {t} = useTranslation();
   const day = useFormat().formatWeekday(weekday);
   const intervals = listIntervals(weeklyHours, weekday);
@@ -33,10 +52,18 @@ export function DayCard({weekday, weeklyHours, getError, onChange}: DayCardProps
         role="switch"
         aria-label={day}
         aria-checked={isOpen}
-        onPress={() => onChange((isOpen ? closeDay : openDay)(weeklyHours, weekday))}
+        onPress={() =>
+          onChange((isOpen ? closeDay : openDay)(weeklyHours, weekday))
+        }
         style={styles.heading}>
-        <Text weight="bold" style={styles.title}>{day}</Text>
-        {!isOpen && <Text variant="small" color="secondary">{t('common.calendar.closed')}</Text>}
+        <Text weight="bold" style={styles.title}>
+          {day}
+        </Text>
+        {!isOpen && (
+          <Text variant="small" color="secondary">
+            {t('common.calendar.closed')}
+          </Text>
+        )}
         <SwitchFace value={isOpen} />
       </Touchable>
       {intervals.map((interval, index) => (
@@ -46,14 +73,24 @@ export function DayCard({weekday, weeklyHours, getError, onChange}: DayCardProps
           value={interval}
           error={getError(interval)}
           onChange={hours =>
-            onChange(weeklyHours.map(other => (other === interval ? {weekday, ...hours} : other)))
+            onChange(
+              weeklyHours.map(other =>
+                other === interval ? {weekday, ...hours} : other,
+              ),
+            )
           }
           trailing={
             <IconButton
               icon="trash-can-outline"
               color="error"
-              label={t('schedule.hours.remove', {day, start: interval.start, end: interval.end})}
-              onPress={() => onChange(weeklyHours.filter(other => other !== interval))}
+              label={t('schedule.hours.remove', {
+                day,
+                start: interval.start,
+                end: interval.end,
+              })}
+              onPress={() =>
+                onChange(weeklyHours.filter(other => other !== interval))
+              }
             />
           }
         />
@@ -88,7 +125,12 @@ export function DayCard({weekday, weeklyHours, getError, onChange}: DayCardProps
 
 const styles = StyleSheet.create({
   card: {gap: spacing.small},
-  heading: {minHeight: minTouchSize, flexDirection: 'row', alignItems: 'center', gap: spacing.small},
+  heading: {
+    minHeight: minTouchSize,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   title: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.margin},
   action: {maxWidth: '100%', paddingHorizontal: 0},

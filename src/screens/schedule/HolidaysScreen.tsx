@@ -1,7 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api, type Holiday} from '../../api';
-import {Badge, Card, Header, Icon, ListRow, Notice, QueryContent, Screen, ScrollContent, SubmitButton} from '../../components';
+import {
+  Badge,
+  Card,
+  Header,
+  Icon,
+  ListRow,
+  Notice,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  SubmitButton,
+} from '../../components';
 import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
 import {useAddTimeOff} from './useScheduleChange';
@@ -11,27 +22,45 @@ export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
   const {t} = useTranslation();
   const {formatFullDate} = useFormat();
   const query = api.useListHolidaysQuery();
-  const timeOff = api.useListBlockedDatesQuery({id: providerId}).currentData?.items ?? [];
-  const change = useAddTimeOff(providerId, () => navigation.popTo('TimeOff', {providerId}));
+  const timeOff =
+    api.useListBlockedDatesQuery({id: providerId}).currentData?.items ?? [];
+  const change = useAddTimeOff(providerId, () =>
+    navigation.popTo('TimeOff', {providerId}),
+  );
   const [skippedDates, setSkippedDates] = useState<string[]>([]);
 
   const getName = ({key}: Holiday) => t(`schedule.holidays.names.${key}`);
   const isBlocked = ({date}: Holiday) =>
-    timeOff.some(({fromDate, toDate, start}) => !start && fromDate <= date && date <= toDate);
+    timeOff.some(
+      ({fromDate, toDate, start}) =>
+        !start && fromDate <= date && date <= toDate,
+    );
   const selectedHolidays = (query.currentData?.items ?? []).filter(
     holiday => !isBlocked(holiday) && !skippedDates.includes(holiday.date),
   );
 
   const blockHolidays = () =>
     change.addTimeOff(
-      selectedHolidays.map(holiday => ({fromDate: holiday.date, toDate: holiday.date, reason: getName(holiday)})),
+      selectedHolidays.map(holiday => ({
+        fromDate: holiday.date,
+        toDate: holiday.date,
+        reason: getName(holiday),
+      })),
     );
 
   function renderHoliday(holiday: Holiday) {
     const {date} = holiday;
     const texts = {title: getName(holiday), description: formatFullDate(date)};
     if (isBlocked(holiday)) {
-      return <ListRow key={date} {...texts} trailing={<Badge tone="neutral" label={t('schedule.holidays.blocked')} />} />;
+      return (
+        <ListRow
+          key={date}
+          {...texts}
+          trailing={
+            <Badge tone="neutral" label={t('schedule.holidays.blocked')} />
+          }
+        />
+      );
     }
     const isSelected = selectedHolidays.includes(holiday);
     return (
@@ -40,8 +69,19 @@ export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
         {...texts}
         role="checkbox"
         aria-checked={isSelected}
-        trailing={<Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />}
-        onPress={() => setSkippedDates(isSelected ? [...skippedDates, date] : skippedDates.filter(other => other !== date))}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={24}
+          />
+        }
+        onPress={() =>
+          setSkippedDates(
+            isSelected
+              ? [...skippedDates, date]
+              : skippedDates.filter(other => other !== date),
+          )
+        }
       />
     );
   }
@@ -52,7 +92,9 @@ export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
       footer={
         selectedHolidays.length > 0 && (
           <SubmitButton
-            label={t('schedule.holidays.block', {count: selectedHolidays.length})}
+            label={t('schedule.holidays.block', {
+              count: selectedHolidays.length,
+            })}
             loading={change.isSubmitting}
             error={change.error}
             onPress={blockHolidays}
@@ -60,7 +102,9 @@ export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
         )
       }>
       <ScrollContent>
-        <QueryContent query={query}>{({items}) => <Card list>{items.map(renderHoliday)}</Card>}</QueryContent>
+        <QueryContent query={query}>
+          {({items}) => <Card list>{items.map(renderHoliday)}</Card>}
+        </QueryContent>
         <Notice message={t('schedule.holidays.movable')} />
       </ScrollContent>
       {change.reviewSheet}

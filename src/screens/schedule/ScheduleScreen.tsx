@@ -3,7 +3,19 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
-import {Dialog, Header, IconButton, IconText, Notice, QueryContent, Screen, ScrollContent, SectionTitle, showToast, SubmitButton} from '../../components';
+import {
+  Dialog,
+  Header,
+  IconButton,
+  IconText,
+  Notice,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  SectionTitle,
+  showToast,
+  SubmitButton,
+} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {useFieldErrorMessage} from '../../i18n/useErrorMessage';
 import type {TabRoutes} from '../../navigation/types';
@@ -14,11 +26,17 @@ import {DayCard} from './DayCard';
 import {SettingsCard} from './SettingsCard';
 import {useScheduleEditor} from './useScheduleEditor';
 
-export function ScheduleScreen({route, navigation}: BottomTabScreenProps<TabRoutes, 'Schedule'>) {
+export function ScheduleScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Schedule'>) {
   const ownProviderId = useActiveMembership()?.providerId;
   const providerId = route.params?.providerId ?? ownProviderId;
   return providerId ? (
-    <ScheduleEditor providerId={providerId} onSelectCalendar={id => navigation.setParams({providerId: id})} />
+    <ScheduleEditor
+      providerId={providerId}
+      onSelectCalendar={id => navigation.setParams({providerId: id})}
+    />
   ) : null;
 }
 
@@ -46,12 +64,22 @@ function ScheduleEditor({providerId, onSelectCalendar}: ScheduleEditorProps) {
   }
 
   const discardButton = (
-    <IconButton icon="undo-variant" color="onPrimary" label={t("schedule.discard")} onPress={() => setNextProviderId(providerId)} />
+    <IconButton
+      icon="undo-variant"
+      color="onPrimary"
+      label={t('schedule.discard')}
+      onPress={() => setNextProviderId(providerId)}
+    />
   );
   const footer = isDirty && (
     <>
       {refusedInterval && (
-        <Notice tone="error" message={t('schedule.hours.refused', {day: formatWeekday(refusedInterval.weekday)})} />
+        <Notice
+          tone="error"
+          message={t('schedule.hours.refused', {
+            day: formatWeekday(refusedInterval.weekday),
+          })}
+        />
       )}
       <SubmitButton
         label={t('common.actions.save')}
@@ -64,28 +92,48 @@ function ScheduleEditor({providerId, onSelectCalendar}: ScheduleEditorProps) {
 
   return (
     <Screen
-      header={<Header leading="none" title={t('common.tabs.Schedule')} actions={isDirty && discardButton} />}
+      header={
+        <Header
+          leading="none"
+          title={t('common.tabs.Schedule')}
+          actions={isDirty && discardButton}
+        />
+      }
       footer={footer}>
       <ScrollContent onRefresh={query.refetch}>
-        <CalendarChips calendars={calendars} selectedId={providerId} onSelect={selectCalendar} />
+        <CalendarChips
+          calendars={calendars}
+          selectedId={providerId}
+          onSelect={selectCalendar}
+        />
         <QueryContent query={query}>
           {saved => {
             const schedule = draft ?? saved;
             return (
               <>
-                <SettingsCard providerId={providerId} schedule={schedule} onChange={editor.edit} />
+                <SettingsCard
+                  providerId={providerId}
+                  schedule={schedule}
+                  onChange={editor.edit}
+                />
                 <SectionTitle>{t('schedule.hours.title')}</SectionTitle>
-                {schedule.weeklyHours.length === 0 && <Notice tone="warning" message={t('schedule.hours.empty')} />}
+                {schedule.weeklyHours.length === 0 && (
+                  <Notice tone="warning" message={t('schedule.hours.empty')} />
+                )}
                 {weekdaysFromMonday.map(weekday => (
                   <DayCard
                     key={weekday}
                     weekday={weekday}
                     weeklyHours={schedule.weeklyHours}
-                    getError={interval => getFieldErrorMessage(editor.findErrorCode(interval))}
+                    getError={interval =>
+                      getFieldErrorMessage(editor.findErrorCode(interval))
+                    }
                     onChange={weeklyHours => editor.edit({weeklyHours})}
                   />
                 ))}
-                <IconText centered icon="clock-outline" variant="caption">{t('common.calendar.kosovoTime')}</IconText>
+                <IconText centered icon="clock-outline" variant="caption">
+                  {t('common.calendar.kosovoTime')}
+                </IconText>
               </>
             );
           }}
@@ -118,7 +166,9 @@ function useUnsavedReminder(isDirty: boolean) {
   const navigation = useNavigation();
   useEffect(() => {
     if (isDirty) {
-      return navigation.addListener('blur', () => showToast(t('schedule.unsaved'), 'warning'));
+      return navigation.addListener('blur', () =>
+        showToast(t('schedule.unsaved'), 'warning'),
+      );
     }
   }, [isDirty, navigation, t]);
 }

@@ -12,9 +12,14 @@ interface SettingsCardProps {
   onChange(changes: Partial<Schedule>): void;
 }
 
-export function SettingsCard({providerId, schedule, onChange}: SettingsCardProps) {
+export function SettingsCard({
+  providerId,
+  schedule,
+  onChange,
+}: SettingsCardProps) {
   const {t} = useTranslation();
-  const formatLength = (minutes: number) => t('schedule.slotMinutes', {minutes});
+  const formatLength = (minutes: number) =>
+    t('schedule.slotMinutes', {minutes});
 
   function selectSlotLength(value: string) {
     const slotMinutes = slotLengths.find(minutes => String(minutes) === value);
@@ -41,7 +46,10 @@ export function SettingsCard({providerId, schedule, onChange}: SettingsCardProps
       />
       <NativePicker
         label={t('schedule.slotLength')}
-        options={slotLengths.map(minutes => ({value: String(minutes), label: formatLength(minutes)}))}
+        options={slotLengths.map(minutes => ({
+          value: String(minutes),
+          label: formatLength(minutes),
+        }))}
         value={String(schedule.slotMinutes)}
         onChange={selectSlotLength}>
         <ListRow
@@ -68,7 +76,9 @@ function TimeOffRow({providerId}: {providerId: string}) {
       return t('schedule.timeOff.hint');
     }
     const dates = formatDateRange(next.fromDate, next.toDate);
-    return later.length > 0 ? t('schedule.timeOff.summary', {dates, count: later.length}) : dates;
+    return later.length > 0
+      ? t('schedule.timeOff.summary', {dates, count: later.length})
+      : dates;
   }
 
   return (

@@ -3,7 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {isApiError} from '../../api';
 import {blockedDateInputSchema} from '../../api/schemas.generated';
-import {Card, DateTimeField, DiscardGuard, FormTextField, Header, Screen, ScrollContent, SubmitButton, SwitchRow} from '../../components';
+import {
+  Card,
+  DateTimeField,
+  DiscardGuard,
+  FormTextField,
+  Header,
+  Screen,
+  ScrollContent,
+  SubmitButton,
+  SwitchRow,
+} from '../../components';
 import {useFieldErrorMessage} from '../../i18n/useErrorMessage';
 import type {ScreenProps} from '../../navigation/types';
 import {createResolver} from '../../utils/forms';
@@ -11,14 +21,21 @@ import {addDays, getToday} from '../../utils/time';
 import {HoursFields} from './HoursFields';
 import {useAddTimeOff} from './useScheduleChange';
 
-const formSchema = blockedDateInputSchema.required().extend({isAllDay: z.boolean()});
+const formSchema = blockedDateInputSchema
+  .required()
+  .extend({isAllDay: z.boolean()});
 type FormValues = z.infer<typeof formSchema>;
 
-export function TimeOffFormScreen({route, navigation}: ScreenProps<'TimeOffForm'>) {
+export function TimeOffFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'TimeOffForm'>) {
   const {providerId} = route.params;
   const {t} = useTranslation();
   const getFieldErrorMessage = useFieldErrorMessage();
-  const change = useAddTimeOff(providerId, () => navigation.popTo('TimeOff', {providerId}));
+  const change = useAddTimeOff(providerId, () =>
+    navigation.popTo('TimeOff', {providerId}),
+  );
   const today = getToday();
   const form = useForm({
     resolver: createResolver(formSchema),
@@ -40,8 +57,12 @@ export function TimeOffFormScreen({route, navigation}: ScreenProps<'TimeOffForm'
 
   /** The server names a field inside the list of one item that this form sends. */
   function findError(name: keyof FormValues) {
-    const fieldErrors = isApiError(change.error) ? change.error.fieldErrors : [];
-    return getFieldErrorMessage(fieldErrors.find(({field}) => field.endsWith(`.0.${name}`))?.code);
+    const fieldErrors = isApiError(change.error)
+      ? change.error.fieldErrors
+      : [];
+    return getFieldErrorMessage(
+      fieldErrors.find(({field}) => field.endsWith(`.0.${name}`))?.code,
+    );
   }
 
   const submit = form.handleSubmit(({isAllDay, start, end, ...timeOff}) =>
@@ -52,7 +73,12 @@ export function TimeOffFormScreen({route, navigation}: ScreenProps<'TimeOffForm'
     <Screen
       header={<Header title={t('schedule.timeOff.add')} />}
       footer={
-        <SubmitButton label={t('schedule.timeOff.block')} loading={change.isSubmitting} error={change.error} onPress={submit} />
+        <SubmitButton
+          label={t('schedule.timeOff.block')}
+          loading={change.isSubmitting}
+          error={change.error}
+          onPress={submit}
+        />
       }>
       <ScrollContent>
         <Card>
@@ -64,7 +90,8 @@ export function TimeOffFormScreen({route, navigation}: ScreenProps<'TimeOffForm'
             value={values.fromDate}
             error={findError('fromDate')}
             onChange={fromDate => {
-              const isRange = values.toDate > values.fromDate && values.toDate > fromDate;
+              const isRange =
+                values.toDate > values.fromDate && values.toDate > fromDate;
               setValues({fromDate, toDate: isRange ? values.toDate : fromDate});
             }}
           />
@@ -79,12 +106,19 @@ export function TimeOffFormScreen({route, navigation}: ScreenProps<'TimeOffForm'
           />
           <SwitchRow
             title={t('schedule.timeOff.allDay')}
-            description={t(`schedule.timeOff.${values.isAllDay ? 'allDayHint' : 'hoursHint'}`)}
+            description={t(
+              `schedule.timeOff.${values.isAllDay ? 'allDayHint' : 'hoursHint'}`,
+            )}
             value={values.isAllDay}
             onChange={isAllDay => setValues({isAllDay})}
           />
           {!values.isAllDay && (
-            <HoursFields label={t('schedule.timeOff.title')} value={values} error={findError('end')} onChange={setValues} />
+            <HoursFields
+              label={t('schedule.timeOff.title')}
+              value={values}
+              error={findError('end')}
+              onChange={setValues}
+            />
           )}
         </Card>
         <Card>

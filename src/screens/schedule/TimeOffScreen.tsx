@@ -1,7 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api, type BlockedDate} from '../../api';
-import {Button, Card, Dialog, EmptyState, Header, IconButton, ListRow, ProviderRow, QueryContent, Screen, ScrollContent} from '../../components';
+import {
+  Button,
+  Card,
+  Dialog,
+  EmptyState,
+  Header,
+  IconButton,
+  ListRow,
+  ProviderRow,
+  QueryContent,
+  Screen,
+  ScrollContent,
+} from '../../components';
 import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
 import {useIsOnline} from '../../store/hooks';
@@ -12,18 +24,26 @@ export function TimeOffScreen({route, navigation}: ScreenProps<'TimeOff'>) {
   const {t} = useTranslation();
   const query = api.useListBlockedDatesQuery({id: providerId});
   const calendars = api.useListCalendarsQuery().data?.items ?? [];
-  const provider = calendars.find(calendar => calendar.provider.id === providerId)?.provider;
+  const provider = calendars.find(
+    calendar => calendar.provider.id === providerId,
+  )?.provider;
   const [timeOffToRemove, setTimeOffToRemove] = useState<BlockedDate>();
 
   return (
     <Screen
       header={<Header title={t('schedule.timeOff.title')} />}
       footer={
-        <Button icon="plus" label={t('schedule.timeOff.add')} onPress={() => navigation.navigate('TimeOffForm', {providerId})} />
+        <Button
+          icon="plus"
+          label={t('schedule.timeOff.add')}
+          onPress={() => navigation.navigate('TimeOffForm', {providerId})}
+        />
       }>
       <ScrollContent onRefresh={query.refetch}>
         <Card list>
-          {provider && calendars.length > 1 && <ProviderRow provider={provider} />}
+          {provider && calendars.length > 1 && (
+            <ProviderRow provider={provider} />
+          )}
           <ListRow
             icon="flag-outline"
             title={t('schedule.holidays.title')}
@@ -34,23 +54,42 @@ export function TimeOffScreen({route, navigation}: ScreenProps<'TimeOff'>) {
         <QueryContent query={query}>
           {({items}) =>
             items.length === 0 ? (
-              <EmptyState icon="beach" title={t('schedule.timeOff.emptyTitle')} hint={t('schedule.timeOff.emptyHint')} />
+              <EmptyState
+                icon="beach"
+                title={t('schedule.timeOff.emptyTitle')}
+                hint={t('schedule.timeOff.emptyHint')}
+              />
             ) : (
               <Card list>
                 {items.map(timeOff => (
-                  <TimeOffRow key={timeOff.id} timeOff={timeOff} onRemove={() => setTimeOffToRemove(timeOff)} />
+                  <TimeOffRow
+                    key={timeOff.id}
+                    timeOff={timeOff}
+                    onRemove={() => setTimeOffToRemove(timeOff)}
+                  />
                 ))}
               </Card>
             )
           }
         </QueryContent>
       </ScrollContent>
-      {timeOffToRemove && <RemoveDialog timeOff={timeOffToRemove} onClose={() => setTimeOffToRemove(undefined)} />}
+      {timeOffToRemove && (
+        <RemoveDialog
+          timeOff={timeOffToRemove}
+          onClose={() => setTimeOffToRemove(undefined)}
+        />
+      )}
     </Screen>
   );
 }
 
-function TimeOffRow({timeOff, onRemove}: {timeOff: BlockedDate; onRemove(): void}) {
+function TimeOffRow({
+  timeOff,
+  onRemove,
+}: {
+  timeOff: BlockedDate;
+  onRemove(): void;
+}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const {fromDate, toDate, start, end, reason} = timeOff;
@@ -59,7 +98,10 @@ function TimeOffRow({timeOff, onRemove}: {timeOff: BlockedDate; onRemove(): void
     <ListRow
       icon={start ? 'clock-remove-outline' : 'calendar-remove-outline'}
       title={dates}
-      description={joinDetails(start ? `${start}–${end}` : t('schedule.timeOff.allDay'), reason)}
+      description={joinDetails(
+        start ? `${start}–${end}` : t('schedule.timeOff.allDay'),
+        reason,
+      )}
       trailing={
         <IconButton
           icon="trash-can-outline"
@@ -73,13 +115,23 @@ function TimeOffRow({timeOff, onRemove}: {timeOff: BlockedDate; onRemove(): void
   );
 }
 
-function RemoveDialog({timeOff, onClose}: {timeOff: BlockedDate; onClose(): void}) {
+function RemoveDialog({
+  timeOff,
+  onClose,
+}: {
+  timeOff: BlockedDate;
+  onClose(): void;
+}) {
   const {t} = useTranslation();
   const dates = useFormat().formatDateRange(timeOff.fromDate, timeOff.toDate);
-  const [deleteBlockedDate, {isLoading, error}] = api.useDeleteBlockedDateMutation();
+  const [deleteBlockedDate, {isLoading, error}] =
+    api.useDeleteBlockedDateMutation();
 
   async function removeTimeOff() {
-    const result = await deleteBlockedDate({id: timeOff.providerId, blockedDateId: timeOff.id});
+    const result = await deleteBlockedDate({
+      id: timeOff.providerId,
+      blockedDateId: timeOff.id,
+    });
     if (!result.error) {
       onClose();
     }

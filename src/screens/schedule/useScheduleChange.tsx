@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api, type BlockedDateInput, type ScheduleChangeInput} from '../../api';
 import {showToast} from '../../components';
-import {AffectedBookingsSheet, type AffectedBookings} from './AffectedBookingsSheet';
+import {
+  AffectedBookingsSheet,
+  type AffectedBookings,
+} from './AffectedBookingsSheet';
 
 type SaveChange = () => Promise<unknown>;
 
@@ -13,14 +16,26 @@ type SaveChange = () => Promise<unknown>;
 export function useScheduleChange(providerId: string, onFinish?: () => void) {
   const {t} = useTranslation();
   const [listAffectedBookings] = api.useListAffectedBookingsMutation();
-  const [review, setReview] = useState<{affected: AffectedBookings; saveChange: SaveChange}>();
+  const [review, setReview] = useState<{
+    affected: AffectedBookings;
+    saveChange: SaveChange;
+  }>();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<unknown>();
 
   // Every page is loaded now, because the saved hours no longer affect these bookings.
-  async function loadAffected(scheduleChangeInput: ScheduleChangeInput, page = 1): Promise<AffectedBookings> {
-    const {items, nextPage, hiddenCount} = await listAffectedBookings({id: providerId, scheduleChangeInput, page}).unwrap();
-    const later = nextPage ? await loadAffected(scheduleChangeInput, nextPage) : undefined;
+  async function loadAffected(
+    scheduleChangeInput: ScheduleChangeInput,
+    page = 1,
+  ): Promise<AffectedBookings> {
+    const {items, nextPage, hiddenCount} = await listAffectedBookings({
+      id: providerId,
+      scheduleChangeInput,
+      page,
+    }).unwrap();
+    const later = nextPage
+      ? await loadAffected(scheduleChangeInput, nextPage)
+      : undefined;
     return {bookings: [...items, ...(later?.bookings ?? [])], hiddenCount};
   }
 
@@ -59,7 +74,13 @@ export function useScheduleChange(providerId: string, onFinish?: () => void) {
     />
   );
 
-  return {submit, isSubmitting, error, reviewSheet, clearError: () => setError(undefined)};
+  return {
+    submit,
+    isSubmitting,
+    error,
+    reviewSheet,
+    clearError: () => setError(undefined),
+  };
 }
 
 /** Adds time off to `providerId` through useScheduleChange. */
@@ -70,7 +91,10 @@ export function useAddTimeOff(providerId: string, onFinish: () => void) {
     ...change,
     addTimeOff: (items: BlockedDateInput[]) =>
       change.submit({blockedDates: items}, () =>
-        createBlockedDates({id: providerId, blockedDatesInput: {items}}).unwrap(),
+        createBlockedDates({
+          id: providerId,
+          blockedDatesInput: {items},
+        }).unwrap(),
       ),
   };
 }

@@ -22,14 +22,18 @@ export function useScheduleEditor(providerId: string) {
 
   async function saveDraft(schedule: Schedule) {
     const result = await updateSchedule({id: providerId, schedule}).unwrap();
-    dispatch(api.util.updateQueryData('getSchedule', {id: providerId}, () => result));
+    dispatch(
+      api.util.updateQueryData('getSchedule', {id: providerId}, () => result),
+    );
     setDraft(undefined);
   }
 
   /** The server names a refused interval by its index in the draft. */
   function findErrorCode(interval: WeeklyInterval) {
     const prefix = `weeklyHours.${draft?.weeklyHours.indexOf(interval)}.`;
-    const fieldErrors = isApiError(change.error) ? change.error.fieldErrors : [];
+    const fieldErrors = isApiError(change.error)
+      ? change.error.fieldErrors
+      : [];
     return fieldErrors.find(({field}) => field.startsWith(prefix))?.code;
   }
 
@@ -48,7 +52,9 @@ export function useScheduleEditor(providerId: string) {
     },
     save() {
       if (draft) {
-        void change.submit({weeklyHours: draft.weeklyHours}, () => saveDraft(draft));
+        void change.submit({weeklyHours: draft.weeklyHours}, () =>
+          saveDraft(draft),
+        );
       }
     },
   };

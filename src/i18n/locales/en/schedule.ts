@@ -26,7 +26,8 @@ export const schedule = {
     hint: 'Holidays, leave and breaks',
     summary: '{{dates}} and {{count}} more',
     emptyTitle: 'No time off planned',
-    emptyHint: 'Block a day, a longer leave or a few hours, and nobody can book them.',
+    emptyHint:
+      'Block a day, a longer leave or a few hours, and nobody can book them.',
     add: 'Add time off',
     block: 'Block this time',
     firstDay: 'First day',
@@ -62,8 +63,10 @@ export const schedule = {
     title_one: '{{count}} booking is affected',
     title_other: '{{count}} bookings are affected',
     hint: 'Bookings stay unless you cancel them. Tick those to cancel.',
-    hidden_one: '{{count}} booking was made outside your clinic. Only the professional can see or cancel it.',
-    hidden_other: '{{count}} bookings were made outside your clinic. Only the professional can see or cancel them.',
+    hidden_one:
+      '{{count}} booking was made outside your clinic. Only the professional can see or cancel it.',
+    hidden_other:
+      '{{count}} bookings were made outside your clinic. Only the professional can see or cancel them.',
     selectAll: 'Select all',
     note: 'Note to the patients',
     saveAndKeep: 'Save and keep bookings',
@@ -71,6 +74,7 @@ export const schedule = {
     saveAndCancel_other: 'Save and cancel {{count}} bookings',
     partlyDone: 'The schedule is saved, but these bookings still stand.',
     callTitle: 'Call these patients',
-    callHint: 'They booked by phone or are due soon, so they may not see the cancellation.',
+    callHint:
+      'They booked by phone or are due soon, so they may not see the cancellation.',
   },
 } as const;

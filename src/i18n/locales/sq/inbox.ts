@@ -1,4 +1,105 @@
 import type {Translation} from '../../types';
 import type {inbox as english} from '../en/inbox';
 
-export const inbox: Translation<typeof english> = {};
+export const inbox: Translation<typeof english> = {
+  tabs: {
+    requests: 'Kërkesat',
+    requestsWithCount: 'Kërkesat ({{count}})',
+    agenda: 'Agjenda',
+    bookings: 'Terminet',
+  },
+  deletedPatient: 'Llogari e fshirë',
+  arrangedBy: 'Caktuar nga {{name}}',
+  callName: 'Telefono: {{name}}',
+  noteToPatient: 'Shënim për pacientin',
+  overlap: 'Kjo orë përplaset me një termin tjetër.',
+  otherDate: 'Datë tjetër',
+  editHours: 'Ndrysho orarin',
+  noSlotsHint: 'Zgjidhni një datë të mëvonshme ose shtoni orë pune te Orari.',
+  sources: {online: 'Rezervuar online', staff: 'Shënuar nga stafi'},
+  actions: {
+    accept: 'Prano',
+    decline: 'Refuzo',
+    move: 'Zhvendos',
+    cancel: 'Anulo me shënim',
+  },
+  requests: {
+    new: 'E re',
+    expires: 'Skadon {{day}}',
+    accepted: 'Të pranuara',
+    emptyTitle: 'Asnjë kërkesë në pritje',
+    emptyHint: 'Kur një pacient kërkon termin, kërkesa shfaqet këtu.',
+    emptyAction: 'Hap agjendën e sotme',
+  },
+  bookings: {
+    emptyTitle: 'Nuk ka termine të ardhshme',
+    emptyHint:
+      'Rezervimet online shfaqen këtu. Shtoni edhe ato me telefon, që oraret e lira të jenë të sakta.',
+    emptyAction: 'Cakto një termin',
+  },
+  agenda: {
+    today: 'Sot',
+    count_one: '{{count}} vizitë',
+    count_other: '{{count}} vizita',
+    free: 'E lirë',
+    freeHint: 'Prekni për të caktuar termin',
+    bookGap: 'E lirë {{time}}, cakto termin',
+    acceptedRequest: 'Kërkesë e pranuar',
+    overlaps: 'Përplaset',
+    emptyTitle: 'Asgjë në këtë ditë',
+    emptyHint: 'Nuk ka termine dhe as orë pune të mbetura për rezervim.',
+  },
+  accept: {
+    title: 'Propozo orën',
+    date: 'Data',
+    time: 'Ora',
+    freeTimes: 'Orë të lira që i përshtaten pacientit',
+    block: 'Blloko edhe këtë orë',
+    blockHint: 'Që të mos e rezervojë dikush tjetër',
+    confirm: 'Prano · {{time}}',
+    done: 'U pranua. Termini është {{time}}',
+  },
+  decline: {
+    requestTitle: 'Të refuzohet kjo kërkesë?',
+    confirm: 'Po, refuzo',
+    requestDone: 'Kërkesa u refuzua',
+  },
+  cancel: {
+    bookingTitle: 'Të anulohet ky termin?',
+    requestTitle: 'Të anulohet ky termin?',
+    confirm: 'Po, anulo',
+    bookingDone: 'Termini u anulua',
+    requestDone: 'Termini u anulua',
+  },
+  callStep: {
+    title: 'Telefonojeni pacientin',
+    moved:
+      'Termini tani është {{time}}. {{name}} mund të mos e marrë vesh me kohë nëse nuk e telefononi.',
+    cancelled:
+      'Termini që ishte {{time}} u anulua. {{name}} mund të mos e marrë vesh me kohë nëse nuk e telefononi.',
+    noPhone: 'Ky termin nuk ka numër telefoni.',
+    skip: 'Jo tani',
+  },
+  form: {
+    title: 'Termin i ri',
+    name: 'Emri i pacientit',
+    phone: 'Numri i telefonit',
+    note: 'Shënim',
+    submit: 'Rezervo',
+    done: 'Termini u caktua {{time}}',
+    unpublished: 'Ky profil pranon termine vetëm kur është i publikuar.',
+  },
+  move: {
+    title: 'Zhvendos terminin',
+    current: 'I caktuar {{time}}',
+    submit: 'Zhvendos këtu',
+    done: 'Termini tani është {{time}}. Pacienti u njoftua.',
+  },
+  detail: {
+    bookingTitle: 'Termini',
+    requestTitle: 'Kërkesa',
+    note: 'Shënim',
+    cancellationNote: 'Shënimi i anulimit',
+    tapToCall: 'Prekni për të telefonuar',
+  },
+};

@@ -15,7 +15,8 @@ export const schedule: Translation<typeof english> = {
   discardMessage: 'Orari kthehet ashtu siç u ruajt herën e fundit.',
   hours: {
     title: 'Orari javor',
-    empty: 'Aktivizoni ditët kur punoni. Pa orar, askush nuk mund të rezervojë.',
+    empty:
+      'Aktivizoni ditët kur punoni. Pa orar, askush nuk mund të rezervojë.',
     start: '{{label}}, nga ora',
     end: '{{label}}, deri në orën',
     add: 'Shto orar',
@@ -29,7 +30,8 @@ export const schedule: Translation<typeof english> = {
     hint: 'Festa, pushime dhe pauza',
     summary: '{{dates}} dhe {{count}} më shumë',
     emptyTitle: 'Nuk keni pushime të planifikuara',
-    emptyHint: 'Bllokoni një ditë, një pushim më të gjatë ose disa orë, që askush të mos i rezervojë.',
+    emptyHint:
+      'Bllokoni një ditë, një pushim më të gjatë ose disa orë, që askush të mos i rezervojë.',
     add: 'Shto pushim',
     block: 'Blloko këtë kohë',
     firstDay: 'Dita e parë',
@@ -50,7 +52,8 @@ export const schedule: Translation<typeof english> = {
     blocked: 'E bllokuar',
     block_one: 'Blloko {{count}} ditë',
     block_other: 'Blloko {{count}} ditë',
-    movable: 'Bajramet dhe Pashkët ndërrojnë datë çdo vit, prandaj shtojini vetë si pushim.',
+    movable:
+      'Bajramet dhe Pashkët ndërrojnë datë çdo vit, prandaj shtojini vetë si pushim.',
     names: {
       newYear: 'Viti i Ri',
       orthodoxChristmas: 'Krishtlindjet ortodokse',
@@ -65,8 +68,10 @@ export const schedule: Translation<typeof english> = {
     title_one: 'Preket {{count}} termin',
     title_other: 'Preken {{count}} termine',
     hint: 'Terminet mbeten në fuqi nëse nuk i anuloni. Zgjidhni ato që doni t’i anuloni.',
-    hidden_one: '{{count}} termin është caktuar jashtë klinikës suaj. Vetëm profesionisti mund ta shohë ose ta anulojë.',
-    hidden_other: '{{count}} termine janë caktuar jashtë klinikës suaj. Vetëm profesionisti mund t’i shohë ose t’i anulojë.',
+    hidden_one:
+      '{{count}} termin është caktuar jashtë klinikës suaj. Vetëm profesionisti mund ta shohë ose ta anulojë.',
+    hidden_other:
+      '{{count}} termine janë caktuar jashtë klinikës suaj. Vetëm profesionisti mund t’i shohë ose t’i anulojë.',
     selectAll: 'Zgjidh të gjitha',
     note: 'Shënim për pacientët',
     saveAndKeep: 'Ruaj dhe mbaj terminet',
@@ -74,6 +79,7 @@ export const schedule: Translation<typeof english> = {
     saveAndCancel_other: 'Ruaj dhe anulo {{count}} termine',
     partlyDone: 'Orari u ruajt, por këto termine janë ende në fuqi.',
     callTitle: 'Telefonojini këta pacientë',
-    callHint: 'Kanë rezervuar me telefon ose e kanë terminin së shpejti, prandaj mund të mos e shohin anulimin.',
+    callHint:
+      'Kanë rezervuar me telefon ose e kanë terminin së shpejti, prandaj mund të mos e shohin anulimin.',
   },
 };

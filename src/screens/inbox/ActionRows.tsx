@@ -1,0 +1,114 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {AppointmentRequest, Booking} from '../../api';
+import {Button, ButtonRow} from '../../components';
+import {useAppNavigation} from '../../navigation/stack';
+import {useIsOnline} from '../../store/hooks';
+import {spacing} from '../../theme';
+import {CallButton} from './CallButton';
+import type {AppointmentActions} from './useAppointmentActions';
+import {useAppointmentNames, type Appointment} from './useAppointmentNames';
+
+const isFuture = (instant: string | undefined) =>
+  instant !== undefined && Date.parse(instant) > Date.now();
+
+function ActionRow({
+  appointment,
+  children,
+}: {
+  appointment: Appointment;
+  children: ReactNode;
+}) {
+  return (
+    <View style={styles.row}>
+      <CallButton appointment={appointment} />
+      <View style={styles.buttons}>
+        <ButtonRow>{children}</ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+/** Returns the function that gives a button its label, told apart from other cards by the visitor's name. */
+function useButtonProps(appointment: Appointment) {
+  const name = useAppointmentNames().getVisitorName(appointment);
+  const disabled = !useIsOnline();
+  return (label: string) => ({
+    label,
+    accessibilityLabel: `${label}, ${name}`,
+    disabled,
+    compact: true,
+  });
+}
+
+export function RequestActions({
+  request,
+  actions,
+}: {
+  request: AppointmentRequest;
+  actions: AppointmentActions;
+}) {
+  const {t} = useTranslation();
+  const getButtonProps = useButtonProps(request);
+  const closeRequest = () => actions.closeRequest(request);
+
+  if (request.status === 'pending') {
+    return (
+      <ActionRow appointment={request}>
+        <Button
+          {...getButtonProps(t('inbox.actions.decline'))}
+          variant="outlined"
+          onPress={closeRequest}
+        />
+        <Button
+          {...getButtonProps(t('inbox.actions.accept'))}
+          onPress={() => actions.acceptRequest(request)}
+        />
+      </ActionRow>
+    );
+  }
+  return request.status === 'accepted' && isFuture(request.proposedEnd) ? (
+    <ActionRow appointment={request}>
+      <Button
+        {...getButtonProps(t('inbox.actions.cancel'))}
+        variant="dangerText"
+        onPress={closeRequest}
+      />
+    </ActionRow>
+  ) : null;
+}
+
+export function BookingActions({
+  booking,
+  actions,
+}: {
+  booking: Booking;
+  actions: AppointmentActions;
+}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const getButtonProps = useButtonProps(booking);
+
+  return booking.status === 'confirmed' && isFuture(booking.end) ? (
+    <ActionRow appointment={booking}>
+      <Button
+        {...getButtonProps(t('inbox.actions.move'))}
+        variant="tonal"
+        onPress={() =>
+          navigation.navigate('MoveBooking', {bookingId: booking.id})
+        }
+      />
+      <Button
+        {...getButtonProps(t('inbox.actions.cancel'))}
+        variant="dangerText"
+        onPress={() => actions.cancelBooking(booking)}
+      />
+    </ActionRow>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small},
+  buttons: {flex: 1},
+});

@@ -1,0 +1,123 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {api, type Calendar} from '../../api';
+import {
+  Button,
+  EmptyState,
+  QueryContent,
+  ScrollContent,
+  SectionTitle,
+} from '../../components';
+import {useNow} from '../../hooks/useNow';
+import {useFormat} from '../../i18n/format';
+import {useAppNavigation} from '../../navigation/stack';
+import {spacing} from '../../theme';
+import {toLocalDate} from '../../utils/time';
+import {DayStrip, type StripDay} from '../booking/DayStrip';
+import {AgendaEntry} from './AgendaEntry';
+import {DateButton} from './DateButton';
+import {getStripStart, listStripDates} from './stripDates';
+
+interface AgendaProps {
+  header: ReactNode;
+  calendars: Calendar[];
+  /** Undefined selects every calendar. */
+  providerId: string | undefined;
+}
+
+/** One day's appointments, time off and free gaps in time order. */
+export function Agenda({header, calendars, providerId}: AgendaProps) {
+  const {t} = useTranslation();
+  const {formatFullDate} = useFormat();
+  const navigation = useAppNavigation();
+  // Until a day is picked, the agenda follows the clock past midnight.
+  const today = toLocalDate(useNow());
+  const [pickedDate, setPickedDate] = useState<string>();
+  const date = pickedDate ?? today;
+  const stripStart = getStripStart(date);
+  const query = api.useGetAgendaQuery({date, providerId});
+  const countsQuery = api.useListAgendaDaysQuery({
+    from: stripStart,
+    providerId,
+  });
+
+  function toStripDay(stripDate: string): StripDay {
+    const count = countsQuery.currentData?.days.find(
+      day => day.date === stripDate,
+    )?.appointmentCount;
+    return {
+      date: stripDate,
+      caption: count ? t('inbox.agenda.count', {count}) : '–',
+      isMuted: count === 0,
+    };
+  }
+
+  const findCalendarName = (id: string) =>
+    calendars.length > 1
+      ? calendars.find(({provider}) => provider.id === id)?.provider.name
+      : undefined;
+
+  const emptyDay = (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t('inbox.agenda.emptyTitle')}
+      hint={t('inbox.agenda.emptyHint')}
+      action={{
+        label: t('inbox.editHours'),
+        onPress: () =>
+          navigation.navigate('Tabs', {
+            screen: 'Schedule',
+            params: {providerId},
+          }),
+      }}
+    />
+  );
+
+  return (
+    <ScrollContent
+      onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}>
+      {header}
+      <DayStrip
+        days={listStripDates(stripStart).map(toStripDay)}
+        selectedDate={date}
+        onSelect={setPickedDate}
+      />
+      <View style={styles.heading}>
+        <SectionTitle style={styles.title}>{formatFullDate(date)}</SectionTitle>
+        {stripStart !== today && (
+          <Button
+            compact
+            variant="text"
+            label={t('inbox.agenda.today')}
+            onPress={() => setPickedDate(undefined)}
+          />
+        )}
+        <DateButton value={date} onChange={setPickedDate} />
+      </View>
+      <QueryContent query={query}>
+        {({items}) =>
+          items.length === 0
+            ? emptyDay
+            : items.map((item, index) => (
+                <AgendaEntry
+                  key={index}
+                  item={item}
+                  calendarName={findCalendarName(item.providerId)}
+                />
+              ))
+        }
+      </QueryContent>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
+  title: {flexGrow: 1, flexBasis: 130},
+});

@@ -35,7 +35,7 @@ export function InboxScreen() {
 
   const header = (
     <>
-      <SegmentedTabs
+      <SegmentedTabs<InboxView>
         value={view}
         onChange={setView}
         options={[

@@ -128,7 +128,9 @@ export function TimeOffFormScreen({
             name="reason"
             label={t('schedule.timeOff.reason')}
             hint={t('schedule.timeOff.reasonHint')}
-            characterLimit={formSchema.shape.reason.maxLength}
+            characterLimit={
+              blockedDateInputSchema.shape.reason.unwrap().maxLength
+            }
             returnKeyType="done"
           />
         </Card>

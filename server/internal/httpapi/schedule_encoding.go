@@ -4,7 +4,7 @@ import "vizita.app/server/internal/schedule"
 
 func encodeSlotDays(days []schedule.SlotDay) SlotDays {
 	return SlotDays{Days: mapSlice(days, func(day schedule.SlotDay) SlotDay {
-		return SlotDay{Date: day.Date, Slots: mapSlice(day.Slots, encodeSlot)}
+		return SlotDay{Date: day.Date, Closed: day.IsClosed, Slots: mapSlice(day.Slots, encodeSlot)}
 	})}
 }
 

@@ -1,6 +1,7 @@
 package schedule
 
 import (
+	"slices"
 	"sort"
 	"time"
 
@@ -82,13 +83,13 @@ func (c *Calendar) isBlocked(day day, period Period) bool {
 	return false
 }
 
-func (c *Calendar) isDayOff(date localtime.Date) bool {
-	for _, block := range c.Blocks {
-		if block.IsAllDay() && block.includesDate(date) {
-			return true
-		}
-	}
-	return false
+func (c *Calendar) isClosed(day day) bool {
+	hasHours := slices.ContainsFunc(c.WeeklyHours, func(interval WeeklyInterval) bool {
+		return interval.Weekday == day.weekday
+	})
+	return !hasHours || slices.ContainsFunc(c.Blocks, func(block Block) bool {
+		return block.IsAllDay() && block.includesDate(day.date)
+	})
 }
 
 func (c *Calendar) isBooked(period Period) bool {

@@ -27,7 +27,7 @@ func (c *Calendar) GetOpeningState(window Window) OpeningState {
 // findOpening returns the first uninterrupted period of opening hours that ends after now.
 func (c *Calendar) findOpening(days []day, now unixMinute) (opening Period, isFound bool) {
 	for _, day := range days {
-		if c.isDayOff(day.date) {
+		if c.isClosed(day) {
 			continue
 		}
 		for _, interval := range c.WeeklyHours {

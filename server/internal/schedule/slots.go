@@ -12,6 +12,8 @@ import (
 type SlotDay struct {
 	Date  localtime.Date
 	Slots []Period
+	// IsClosed tells a day without hours, or a day off, from one that is fully booked.
+	IsClosed bool
 }
 
 // ListSlots returns the free slots of each day of window. A durationMinutes of 0 means the slot length.
@@ -19,7 +21,7 @@ type SlotDay struct {
 func (c *Calendar) ListSlots(window Window, durationMinutes int) []SlotDay {
 	slotDays := make([]SlotDay, len(window.days))
 	for index, day := range window.days {
-		slotDays[index].Date = day.date
+		slotDays[index] = SlotDay{Date: day.date, IsClosed: c.isClosed(day)}
 		c.visitSlots(window, day, durationMinutes, func(slot Period) bool {
 			if !c.isBooked(slot) {
 				slotDays[index].Slots = append(slotDays[index].Slots, slot)

@@ -185,3 +185,16 @@ func BenchmarkFindNextSlotAfterOneFullDay(b *testing.B) {
 		calendar.FindNextSlot(window)
 	}
 }
+
+func TestDayIsClosedWithoutHoursOrWhenOffButNotWhenFull(t *testing.T) {
+	calendar := &schedule.Calendar{
+		SlotMinutes: 30,
+		WeeklyHours: []schedule.WeeklyInterval{newInterval(2, 9, 10), newInterval(3, 9, 10)},
+		Blocks:      []schedule.Block{{FromDate: today + 1, ToDate: today + 1, End: localtime.EndOfDay}},
+		Bookings:    []schedule.Period{newBooking(2, 9, 10)},
+	}
+
+	assert.Equal(t, []schedule.SlotDay{
+		{Date: today, IsClosed: true}, {Date: today + 1, IsClosed: true}, {Date: today + 2, IsClosed: false},
+	}, calendar.ListSlots(schedule.NewStaffWindow(fixture.Now, today, 3), 0))
+}

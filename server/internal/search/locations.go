@@ -48,7 +48,27 @@ type ball struct {
 	center    vector
 	radius    float64
 	positions []uint32
-	children  []*ball
+	// bits repeats positions if they outnumber its words, because it is then the faster form to unite.
+	bits     bitSet
+	children []*ball
+}
+
+// bitSet is an uncompressed set of positions, which takes them in any order far faster than a roaring bitmap.
+type bitSet []uint64
+
+func (t *locationTree) getWordCount() int { return len(t.vectors)/64 + 1 }
+
+func (b bitSet) addPosition(position uint32) { b[position/64] |= 1 << (position % 64) }
+
+func (b bitSet) addBall(node *ball) {
+	for index, word := range node.bits {
+		b[index] |= word
+	}
+	if node.bits == nil {
+		for _, position := range node.positions {
+			b.addPosition(position)
+		}
+	}
 }
 
 func newLocationTree(listings []*Listing) *locationTree {
@@ -75,6 +95,11 @@ func (t *locationTree) buildBall(positions []uint32) *ball {
 		}
 	}
 	node.radius = measureChord(&node.center, &high)
+	if len(positions) > t.getWordCount() {
+		bits := make(bitSet, t.getWordCount())
+		bits.addBall(node)
+		node.bits = bits
+	}
 	if len(positions) <= maxLeafSize {
 		return node
 	}
@@ -106,18 +131,18 @@ func (t *locationTree) findBounds(positions []uint32) (low, high vector) {
 // findWithin returns the providers at most radiusKm from origin.
 func (t *locationTree) findWithin(origin Location, radiusKm float64) *roaring.Bitmap {
 	center, radius := newVector(origin), convertKmToChord(radiusKm)
-	// Positions arrive unordered, which a plain bit set takes far faster than a roaring bitmap.
-	bits := make([]uint64, len(t.vectors)/64+1)
+	bits := make(bitSet, t.getWordCount())
 	var visit func(node *ball)
 	visit = func(node *ball) {
 		distance := measureChord(&center, &node.center)
-		isInside := distance+node.radius < radius
 		switch {
 		case distance-node.radius > radius:
-		case isInside || node.children == nil:
+		case distance+node.radius < radius:
+			bits.addBall(node)
+		case node.children == nil:
 			for _, position := range node.positions {
-				if isInside || measureChord(&center, &t.vectors[position]) <= radius {
-					bits[position/64] |= 1 << (position % 64)
+				if measureChord(&center, &t.vectors[position]) <= radius {
+					bits.addPosition(position)
 				}
 			}
 		default:
@@ -127,7 +152,7 @@ func (t *locationTree) findWithin(origin Location, radiusKm float64) *roaring.Bi
 		}
 	}
 	visit(t.root)
-	return roaring.FromDense(bits, true)
+	return roaring.FromDense(bits, false)
 }
 
 type neighbor struct {

@@ -105,6 +105,15 @@ func TestCorrectionFitsTheOtherWords(t *testing.T) {
 	assert.Equal(t, []string{"Luan Hashi"}, findNames(t, startService(t, store), Query{Text: "luan jashi"}))
 }
 
+func TestOmittedLetterIsLikelierThanWrongLetter(t *testing.T) {
+	store := fixture.NewStore(t)
+	for _, name := range []string{"Hasani", "Hysni", "Hysni"} {
+		store.CreateProvider(fixture.Provider{Name: name})
+	}
+
+	assert.Equal(t, []string{"Hasani"}, findNames(t, startService(t, store), Query{Text: "hasni"}))
+}
+
 func TestNameRanksAboveCategoryAboveService(t *testing.T) {
 	store := fixture.NewStore(t)
 	serviceProviderID := store.CreateProvider(fixture.Provider{Name: "Arben", SpecialtySlug: "radiology"})

@@ -47,7 +47,7 @@ func (v *vocabulary) correctTypos(words []string) (isCorrected bool) {
 			continue
 		}
 		if candidates := v.listNearestTerms(word); len(candidates) > 0 {
-			words[index], isCorrected = v.chooseCorrection(candidates, words).text, true
+			words[index], isCorrected = v.chooseCorrection(word, candidates, words).text, true
 		}
 	}
 	return isCorrected
@@ -94,23 +94,33 @@ func isTransposition(a, b string) bool {
 	return false
 }
 
-// chooseCorrection returns the candidate with the most providers that also match the known ones among words.
-// Ties go to the more frequent term, then to the first in alphabetical order.
-func (v *vocabulary) chooseCorrection(candidates []term, words []string) term {
+// chooseCorrection returns the likeliest of candidates for word: it weighs the providers that also match
+// the known ones among words by the likelihood of the typo. Ties go to the more frequent term, then to the first.
+func (v *vocabulary) chooseCorrection(word string, candidates []term, words []string) term {
 	if len(candidates) == 1 {
 		return candidates[0]
 	}
 	var knownWords []*roaring.Bitmap
-	for _, word := range v.dropTitleWords(dropConnectingWords(words)) {
-		if matches, isFound := v.findPrefix(word); isFound {
+	for _, other := range v.dropTitleWords(dropConnectingWords(words)) {
+		if matches, isFound := v.findPrefix(other); isFound {
 			knownWords = append(knownWords, matches.getAnyTier())
 		}
 	}
 	context := intersectBitmaps(knownWords...)
 	return slices.MaxFunc(candidates, func(a, b term) int {
 		first, second := a.postings.getAnyTier(), b.postings.getAnyTier()
+		firstWeight, secondWeight := weighTypo(word, a.text), weighTypo(word, b.text)
 		return cmp.Or(
-			cmp.Compare(first.AndCardinality(context), second.AndCardinality(context)),
-			cmp.Compare(first.GetCardinality(), second.GetCardinality()))
+			cmp.Compare(first.AndCardinality(context)*firstWeight, second.AndCardinality(context)*secondWeight),
+			cmp.Compare(first.GetCardinality()*firstWeight, second.GetCardinality()*secondWeight))
 	})
+}
+
+// weighTypo returns the relative likelihood that someone who meant intended wrote typed. A letter can be
+// left out or swapped in one way only, while a wrong or extra letter is one of many.
+func weighTypo(typed, intended string) uint64 {
+	if len(typed) < len(intended) || isTransposition(typed, intended) {
+		return 10
+	}
+	return 1
 }

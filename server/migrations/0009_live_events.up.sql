@@ -3,8 +3,11 @@
 -- PostgreSQL delivers at commit, and identical payloads of one transaction only once.
 
 CREATE FUNCTION publish_live_event(topic text, id uuid) RETURNS void
-LANGUAGE sql STRICT
-RETURN pg_notify('live_events', topic || ' ' || id);
+LANGUAGE plpgsql STRICT AS $$
+BEGIN
+    PERFORM pg_notify('live_events', topic || ' ' || id);
+END
+$$;
 
 -- Publishes to the members of provider_ids and of the clinics that they are linked to.
 CREATE FUNCTION publish_to_staff(topic text, VARIADIC provider_ids uuid[]) RETURNS void
@@ -29,8 +32,9 @@ BEGIN
 END
 $$;
 
+-- Lists already treat an ended booking as past, so the hourly job that completes it publishes nothing.
 CREATE TRIGGER publish_live_event AFTER INSERT OR UPDATE ON bookings
-    FOR EACH ROW EXECUTE FUNCTION publish_appointment_change();
+    FOR EACH ROW WHEN (NEW.status <> 'completed') EXECUTE FUNCTION publish_appointment_change();
 CREATE TRIGGER publish_live_event AFTER INSERT OR UPDATE ON appointment_requests
     FOR EACH ROW EXECUTE FUNCTION publish_appointment_change();
 

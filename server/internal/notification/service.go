@@ -77,9 +77,15 @@ func (s *Service) List(ctx context.Context, actor access.Actor, pageNumber int) 
 			coalesce(attendee_name, patient.display_name) AS patient_name,
 			notifications.starts_at, previous_start, read_at, notifications.created_at
 		FROM (
-			SELECT notifications.*, role
+			SELECT latest.*, role
 			FROM memberships
-			JOIN notifications ON membership_id = memberships.id
+			CROSS JOIN LATERAL (
+				SELECT *
+				FROM notifications
+				WHERE membership_id = memberships.id
+				ORDER BY position DESC
+				LIMIT $2::bigint + $3::bigint
+			) latest
 			WHERE user_id = $1 AND active
 			ORDER BY position DESC
 			LIMIT $2 OFFSET $3

@@ -1,0 +1,99 @@
+import type {Factory} from '../../dev/data/Factory';
+import {callApi, captureScreen, expect, test} from '../harness';
+import {openTeam} from '../steps/openTeam';
+
+const createClinic = (factory: Factory) =>
+  factory.createOwnedProvider(
+    {kind: 'clinic', name: 'Poliklinika Dardania'},
+    {displayName: 'Mimoza Berisha'},
+  );
+
+test('team', async ({app, page, factory, t}) => {
+  const {provider: clinic, owner} = await createClinic(factory);
+  await factory.createOwnedProvider({name: 'Dr. Arbër Kelmendi', clinic});
+  await factory.createProvider({
+    name: 'Dr. Shqipe Bajraktari-Mehmetaj',
+    specialties: ['gynaecology-and-obstetrics'],
+    status: 'pending',
+    clinic,
+  });
+  await factory.addStaff(
+    clinic,
+    await factory.createPatient({displayName: 'Faton Shala'}),
+  );
+  await factory.insertRow('invitations', {
+    kind: 'manager',
+    clinic_id: clinic.id,
+    email: 'recepsioni@example.com',
+  });
+  await app.launch({actor: owner});
+  await openTeam(page, t);
+  await expect(page.getByText('Dr. Arbër Kelmendi')).toBeVisible();
+  await captureScreen(page, 'team');
+
+  await page
+    .getByRole('button', {name: t('clinic.managers.invite')})
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'team-managers');
+
+  await page.getByRole('button', {name: 'Dr. Shqipe'}).click();
+  await captureScreen(page, 'team-professional');
+
+  await page
+    .getByRole('button', {name: t('clinic.professional.remove')})
+    .click();
+  await captureScreen(page, 'team-remove');
+
+  await page.getByRole('button', {name: t('common.actions.cancel')}).click();
+  await page
+    .getByRole('button', {name: t('clinic.professional.handOver')})
+    .click();
+  await page.getByLabel(t('clinic.invite.email')).fill('shqipe@');
+  await page.getByRole('button', {name: t('clinic.invite.send')}).click();
+  await expect(page.getByText(t('errors.field.invalid_email'))).toBeVisible();
+  await captureScreen(page, 'team-hand-over');
+});
+
+test('a new team', async ({app, page, factory, t}) => {
+  await app.launch({actor: (await createClinic(factory)).owner});
+  const release = await app.holdRequests('GET /clinics/*/team');
+  await openTeam(page, t);
+  await captureScreen(page, 'team-loading');
+
+  release();
+  await expect(page.getByText(t('clinic.team.noProfessionals'))).toBeVisible();
+  await captureScreen(page, 'team-empty');
+
+  await page.getByRole('button', {name: t('clinic.team.invite')}).click();
+  await page.getByLabel(t('clinic.invite.search')).fill('Krasniqi');
+  const result = page.getByRole('button', {name: 'Dr. Arta Krasniqi'}).first();
+  await expect(result).toBeVisible();
+  await captureScreen(page, 'team-invite');
+
+  await result.click();
+  await captureScreen(page, 'team-invite-confirm');
+});
+
+test('invitations', async ({app, page, factory, t}) => {
+  const clinic = await createClinic(factory);
+  const {provider, owner} = await factory.createOwnedProvider();
+  await callApi('POST', `/clinics/${clinic.provider.id}/invitations`, {
+    actor: clinic.owner,
+    body: {kind: 'link', providerId: provider.id},
+  });
+  await app.launch({actor: owner});
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await page.getByRole('button', {name: t('clinic.invitations.title')}).click();
+  await expect(
+    page.getByText(t('clinic.invitations.link.termsTitle')),
+  ).toBeVisible();
+  await captureScreen(page, 'invitations');
+
+  await factory.query('DELETE FROM invitations WHERE provider_id = $1', [
+    provider.id,
+  ]);
+  await expect(
+    page.getByText(t('clinic.invitations.emptyTitle')),
+  ).toBeVisible();
+  await captureScreen(page, 'invitations-empty');
+});

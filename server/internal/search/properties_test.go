@@ -4,11 +4,13 @@ import (
 	"math/rand/v2"
 	"slices"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
 	"github.com/agnivade/levenshtein"
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
@@ -164,4 +166,27 @@ func TestSpellingFilterKeepsEveryWordWithinTheEditDistance(t *testing.T) {
 
 		require.True(t, newSpelling(a).mayBeWithin(newSpelling(b), levenshtein.ComputeDistance(a, b)))
 	})
+}
+
+func TestConcurrentSearchesAgreeWithTheirFilterWhileCalendarsAndTimeChange(t *testing.T) {
+	catalog, clock, random := loadSmallCatalog(t), clock.NewManual(fixture.Now), rand.New(rand.NewPCG(3, 3))
+	x := newIndex(generateEntries(random, catalog, 1200), catalog, clock)
+	query := Query{Text: "d", Origin: &prishtinaCenter, Availability: AvailableToday, Sort: SortSoonest, PageNumber: 1}
+	midnight := fixture.GetInstant(1, 0, 0)
+
+	var group sync.WaitGroup
+	for range 4 {
+		group.Go(func() {
+			for range 200 {
+				for _, hit := range x.findProviders(query).Items {
+					assert.True(t, hit.NextSlotStart != nil && hit.NextSlotStart.Before(midnight))
+				}
+			}
+		})
+	}
+	for range 500 {
+		x.nextSlots.replaceCalendar(random.Uint32N(1200), generateCalendar(random))
+		clock.Advance(20 * time.Second)
+	}
+	group.Wait()
 }

@@ -15,6 +15,7 @@ import (
 
 // NewRouter returns the API with its middleware.
 func NewRouter(handlers *Handlers, settings config.Server, logger *slog.Logger) (http.Handler, error) {
+	installResponseCodec()
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, err

@@ -6,6 +6,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -32,6 +33,20 @@ var fieldCodeByKeyword = map[string]apperror.FieldCode{
 	"pattern":    apperror.Invalid,
 }
 
+var schemaOptions = []openapi3.SchemaValidationOption{
+	openapi3.WithStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateInstant)),
+}
+
+// validateInstant also refuses an instant whose year in UTC has no RFC 3339 form, since no response could hold it.
+func validateInstant(text string) error {
+	instant, err := time.Parse(time.RFC3339, text)
+	if err != nil {
+		return err
+	}
+	_, err = instant.UTC().MarshalText()
+	return err
+}
+
 // validateRequest checks the parameters and the JSON body of r against the contract.
 func validateRequest(operation operation, r *http.Request) error {
 	query, err := url.ParseQuery(r.URL.RawQuery)
@@ -44,10 +59,11 @@ func validateRequest(operation operation, r *http.Request) error {
 		PathParams:  getPathParameters(r),
 		QueryParams: query,
 		Options: &openapi3filter.Options{
-			MultiError:          true,
-			SkipSettingDefaults: true,
-			ExcludeRequestBody:  operation.isUpload,
-			AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
+			MultiError:              true,
+			SkipSettingDefaults:     true,
+			ExcludeRequestBody:      operation.isUpload,
+			AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+			SchemaValidationOptions: schemaOptions,
 		},
 	})
 	if err == nil {

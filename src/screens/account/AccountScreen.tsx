@@ -16,6 +16,7 @@ import {useAppNavigation} from '../../navigation/stack';
 import {useActiveMembership, useAppSelector, useUser} from '../../store/hooks';
 import {selectMemberships} from '../../store/sessionSlice';
 import {spacing} from '../../theme';
+import {InvitationsRow} from '../clinic/InvitationsRow';
 import {AccountHero} from './AccountHero';
 import {ProfileList} from './ProfileList';
 
@@ -51,29 +52,11 @@ function GuestContent() {
 
 /** The stored account shows at once, so this screen needs no skeleton. */
 function MemberContent({membership}: {membership: Membership}) {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const account = api.useGetAccountQuery();
-  const invitations = api.useListInvitationsQuery({});
-  const invitationCount = invitations.currentData?.items.length ?? 0;
 
   return (
-    <ScrollContent
-      onRefresh={() => Promise.all([account.refetch(), invitations.refetch()])}>
+    <ScrollContent onRefresh={account.refetch}>
       <StaleNotice query={account} />
-      {invitationCount > 0 && (
-        <Card list>
-          <ListRow
-            icon="email-open-outline"
-            tone="warning"
-            title={t('account.menu.invitations')}
-            description={t('account.menu.invitationCount', {
-              count: invitationCount,
-            })}
-            onPress={() => navigation.navigate('Invitations')}
-          />
-        </Card>
-      )}
       <PracticeMenu membership={membership} />
       <ProfilesCard />
       <GeneralMenu />
@@ -153,6 +136,7 @@ function GeneralMenu() {
   return (
     <>
       <Card list>
+        {user && <InvitationsRow />}
         <ListRow
           icon="heart-outline"
           title={t('account.menu.saved')}

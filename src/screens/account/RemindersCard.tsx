@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card, ErrorNotice, SwitchRow} from '../../components';
+import {ReminderPermissionCard} from '../../reminders';
 import {useIsOnline} from '../../store/hooks';
 import {useUpdateAccount} from './useUpdateAccount';
 
@@ -21,6 +22,7 @@ export function RemindersCard({isEnabled}: {isEnabled: boolean}) {
         />
       </Card>
       <ErrorNotice error={error} />
+      <ReminderPermissionCard />
     </>
   );
 }

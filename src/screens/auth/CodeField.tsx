@@ -12,7 +12,7 @@ interface CodeFieldProps {
   onComplete(): void;
 }
 
-/** One cell per digit, under a single invisible input that takes typing, paste and autofill. */
+/** One cell per digit, covering a single input that takes typing, paste and autofill. */
 export function CodeField({control, onComplete}: CodeFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -36,6 +36,19 @@ export function CodeField({control, onComplete}: CodeFieldProps) {
       hint={t('auth.codeHint')}
       error={getFieldErrorMessage(fieldState.error?.message)}>
       <View>
+        <TextInput
+          autoFocus
+          caretHidden
+          ref={field.ref}
+          accessibilityLabel={t('auth.code')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={field.value}
+          onChangeText={changeCode}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[StyleSheet.absoluteFill, styles.input]}
+        />
         <View aria-hidden style={styles.cells}>
           {Array.from({length: codeLength}, (_, index) => (
             <View
@@ -51,26 +64,18 @@ export function CodeField({control, onComplete}: CodeFieldProps) {
             </View>
           ))}
         </View>
-        <TextInput
-          autoFocus
-          caretHidden
-          ref={field.ref}
-          accessibilityLabel={t('auth.code')}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          value={field.value}
-          onChangeText={changeCode}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[StyleSheet.absoluteFill, styles.input]}
-        />
       </View>
     </Field>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  cells: {flexDirection: 'row', gap: spacing.small},
+  cells: {
+    flexDirection: 'row',
+    gap: spacing.small,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
   cell: {
     flex: 1,
     minHeight: 56,
@@ -83,6 +88,5 @@ const useStyles = createStyles(({colors}) => ({
   },
   activeCell: {borderWidth: 2, borderColor: colors.link},
   invalidCell: {borderColor: colors.error},
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: {opacity: 0.011, color: colors.text},
+  input: {margin: spacing.tiny, color: colors.text},
 }));

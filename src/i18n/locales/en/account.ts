@@ -11,9 +11,6 @@ export const account = {
     requests_other: '{{count}} requests',
   },
   menu: {
-    invitations: 'Invitations',
-    invitationCount_one: '{{count}} is waiting for your answer',
-    invitationCount_other: '{{count}} are waiting for your answer',
     listing: 'Public profile',
     listingHint: 'Details, services and photo',
     team: 'Team',

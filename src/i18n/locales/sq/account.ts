@@ -14,11 +14,8 @@ export const account: Translation<typeof english> = {
     requests_other: '{{count}} kërkesa',
   },
   menu: {
-    invitations: 'Ftesat',
-    invitationCount_one: '{{count}} pret përgjigjen tuaj',
-    invitationCount_other: '{{count}} presin përgjigjen tuaj',
     listing: 'Profili publik',
-    listingHint: 'Të dhënat, shërbimet dhe fotoja',
+    listingHint: 'Të dhënat dhe shërbimet',
     team: 'Ekipi',
     teamHint: 'Profesionistët dhe menaxherët',
     saved: 'Mjekët e ruajtur',
@@ -65,7 +62,7 @@ export const account: Translation<typeof english> = {
   },
   export: {
     title: 'Eksporto të dhënat',
-    hint: 'Një kopje e gjithçkaje që ruajmë për ju',
+    hint: 'Kopje e të dhënave tuaja',
     shareTitle: 'Të dhënat e mia në Vizita',
   },
   privacyNotice: 'Njoftimi për privatësinë',

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"net/netip"
 	"strings"
 	"testing"
@@ -26,6 +27,30 @@ func TestUnknownRouteGivesAProblem(t *testing.T) {
 
 func TestUnknownMethodGivesAProblem(t *testing.T) {
 	apitest.NewServer(t).NewGuest().Delete("/cities").RequireProblem(http.StatusMethodNotAllowed, "method_not_allowed")
+}
+
+func TestPagesForbidScriptsFramingAndSniffing(t *testing.T) {
+	header := apitest.NewServer(t).NewGuest().Get("/privacy").Header
+
+	assert.Regexp(t, "default-src 'none'.*frame-ancestors 'none'", header.Get("Content-Security-Policy"))
+	assert.Equal(t, "nosniff", header.Get("X-Content-Type-Options"))
+}
+
+func TestLargeResponseIsCompressed(t *testing.T) {
+	request := httptest.NewRequest(http.MethodGet, "/specialties", nil)
+	request.Header.Set("Accept-Encoding", "gzip")
+	recorder := httptest.NewRecorder()
+
+	apitest.NewServer(t).App.Router.ServeHTTP(recorder, request)
+
+	assert.Equal(t, "gzip", recorder.Header().Get("Content-Encoding"))
+}
+
+func TestEscapedBackslashBeforeU0000IsText(t *testing.T) {
+	server := apitest.NewServer(t)
+	client := server.SignIn(server.CreatePatient(fixture.User{}))
+
+	client.Patch("/me", apitest.Object{"displayName": `\u0000`}).RequireStatus(http.StatusOK)
 }
 
 func TestSchemaViolationsNameEachField(t *testing.T) {

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {cities, specialties} from '../../../dev/fakeApi';
 import type {Listing} from '../../api';
 import {pickOption, renderApp} from '../../testing/renderApp';
@@ -70,7 +70,10 @@ test('a corrected address keeps an exact pin', async () => {
   await pressButton('Continue');
   await pressButton('Done');
 
-  expect(await saveChanges()).toMatchObject({lat: 42.6633, pinSource: 'device'});
+  expect(await saveChanges()).toMatchObject({
+    lat: 42.6633,
+    pinSource: 'device',
+  });
 });
 
 test('another city moves the pin there', async () => {
@@ -115,6 +118,18 @@ test('a failed save shows the error and keeps the input', async () => {
 
   expect(await screen.findByText(/having a problem/)).toBeOnTheScreen();
   expect(screen.getByText('Dr. Arta Gashi')).toBeOnTheScreen();
+});
+
+test('a save that ends after the editor was closed opens no screen', async () => {
+  const {fakeApi} = await openEditor(buildListing());
+  const release = fakeApi.hold('PUT /providers/:id');
+  fireEvent.press(await screen.findByRole('button', {name: 'Save changes'}));
+  await pressButton('Back');
+
+  release();
+
+  await screen.findByText('Profile saved');
+  expect(screen.getByRole('tab', {name: 'Account'})).toBeSelected();
 });
 
 test('leaving without a change asks nothing', async () => {

@@ -15,7 +15,9 @@ test.each([
   ['hidden', 'Hidden from patients'],
   ['published', 'The last changes weren’t approved'],
 ] as const)('a %s profile shows the reason', async (reviewState, heading) => {
-  await openListing(buildListing({}, {reviewState, reviewReason: 'No licence'}));
+  await openListing(
+    buildListing({}, {reviewState, reviewReason: 'No licence'}),
+  );
 
   expect(await screen.findByText(heading)).toBeOnTheScreen();
   expect(screen.getByText('No licence')).toBeOnTheScreen();

@@ -61,7 +61,9 @@ test('going back a step keeps what was typed', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Dr. Mira Hoti');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue(
+    'Dr. Mira Hoti',
+  );
 });
 
 test('Android’s back button opens the previous step', async () => {

@@ -91,7 +91,7 @@ export const listing = {
     },
     summary: {
       title: 'Check and send',
-      hint: 'Tap a section to change it.',
+      hint: 'We verify every profile before patients can see it. Tap a section to change it.',
     },
   },
   fields: {
@@ -170,7 +170,5 @@ export const listing = {
     services_other: '{{count}} services',
     exactPin: 'Exact location',
     approximatePin: 'Approximate location',
-    reviewNotice:
-      'We verify every profile before patients can see it. You can set working hours meanwhile.',
   },
 } as const;

@@ -93,7 +93,7 @@ export const listing: Translation<typeof english> = {
     },
     summary: {
       title: 'Kontrolloni dhe dërgoni',
-      hint: 'Prekni një pjesë për ta ndryshuar.',
+      hint: 'Çdo profil e verifikojmë para se ta shohin pacientët. Prekni një pjesë për ta ndryshuar.',
     },
   },
   fields: {
@@ -172,7 +172,5 @@ export const listing: Translation<typeof english> = {
     services_other: '{{count}} shërbime',
     exactPin: 'Lokacion i saktë',
     approximatePin: 'Lokacion i përafërt',
-    reviewNotice:
-      'Çdo profil e verifikojmë para se ta shohin pacientët. Ndërkohë mund ta caktoni orarin e punës.',
   },
 };

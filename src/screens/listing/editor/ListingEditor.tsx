@@ -110,9 +110,7 @@ export function ListingEditor({
           {step === 'services' && <ServicesStep />}
           {step === 'contact' && <ContactStep isPublished={isPublished} />}
           {step === 'pin' && <PinStep />}
-          {step === 'summary' && (
-            <SummaryStep isNew={isNew} onOpenStep={steps.openStep} />
-          )}
+          {step === 'summary' && <SummaryStep onOpenStep={steps.openStep} />}
         </ScrollContent>
       </Screen>
       <DiscardGuard isDirty={isDirty} />

@@ -69,7 +69,11 @@ export function useListingEditor(
     async values => {
       setSaveError(undefined);
       try {
-        navigation.popTo('Listing', {providerId: await saveListing(values)});
+        const providerId = await saveListing(values);
+        // The user can close the editor while it saves.
+        if (navigation.isFocused()) {
+          navigation.popTo('Listing', {providerId});
+        }
       } catch (error) {
         if (applyFieldErrors(form, renamePinErrors(error))) {
           openStepWith(field => form.getFieldState(field).invalid);

@@ -5,7 +5,7 @@ import {useAppNavigation} from '../../../navigation/stack';
 import {useIsOnline} from '../../../store/hooks';
 import type {FormStep} from '../editor/listingForm';
 
-/** Lists what the profile still lacks, and shows nothing once it is complete. */
+/** Lists what the profile still lacks, and shows nothing if it is complete or hidden. */
 export function NextStepsCard({provider}: {provider: Provider}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -52,7 +52,7 @@ export function NextStepsCard({provider}: {provider: Provider}) {
   ] as const;
   const openTasks = tasks.filter(({isDone}) => !isDone);
 
-  if (openTasks.length === 0) {
+  if (openTasks.length === 0 || provider.status === 'hidden') {
     return null;
   }
   return (

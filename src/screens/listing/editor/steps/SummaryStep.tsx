@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Card, ListRow, Notice, type IconName} from '../../../../components';
+import {Card, ListRow, type IconName} from '../../../../components';
 import {useCatalog} from '../../../../hooks/useCatalog';
 import {isApproximatePin} from '../../../../map/pin';
 import {joinDetails} from '../../../../utils/text';
@@ -20,11 +20,10 @@ const stepIcons: Record<FormStep, IconName> = {
 };
 
 interface SummaryStepProps {
-  isNew: boolean;
   onOpenStep(step: FormStep): void;
 }
 
-export function SummaryStep({isNew, onOpenStep}: SummaryStepProps) {
+export function SummaryStep({onOpenStep}: SummaryStepProps) {
   const {t} = useTranslation();
   const {formatAddress} = useCatalog();
   const {getValues, formState} = useListingForm();
@@ -66,12 +65,6 @@ export function SummaryStep({isNew, onOpenStep}: SummaryStepProps) {
           />
         ))}
       </Card>
-      {isNew && (
-        <Notice
-          icon="shield-check-outline"
-          message={t('listing.summary.reviewNotice')}
-        />
-      )}
     </>
   );
 }

@@ -38,6 +38,7 @@ export function ClusterMarker({cluster, frame, isSelected, onPress}: Props) {
   return (
     <MapAnchor frame={frame} point={cluster.point} box={getClusterBox(cluster)}>
       <Touchable
+        role="button"
         aria-label={count === 1 ? cluster.items[0]?.name : groupLabel}
         aria-expanded={cluster.expansionZoom ? undefined : isSelected}
         onPress={onPress}>

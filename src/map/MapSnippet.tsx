@@ -22,7 +22,10 @@ type Props = {position: Coordinates; onPress(): void};
 export function MapSnippet({position, onPress}: Props) {
   const {t} = useTranslation();
   return (
-    <Touchable aria-label={t('map.openMap')} onPress={() => onPress()}>
+    <Touchable
+      role="button"
+      aria-label={t('map.openMap')}
+      onPress={() => onPress()}>
       <StillMap key={`${position.lat},${position.lng}`} position={position} />
     </Touchable>
   );

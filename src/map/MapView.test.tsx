@@ -1,5 +1,4 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {getAnimatedStyle} from 'react-native-reanimated';
 
 import {renderComponent} from '../testing/renderApp';
 import type {Point} from './projection';
@@ -31,11 +30,8 @@ function listTileRenders(): string[] {
 
 function waitForPinAt({x, y}: Point) {
   return waitFor(() =>
-    expect(getAnimatedStyle(screen.getByTestId('map-pin'))).toMatchObject({
-      transform: [
-        {translateX: expect.closeTo(x)},
-        {translateY: expect.closeTo(y)},
-      ],
+    expect(screen.getByTestId('map-pin')).toHaveAnimatedStyle({
+      transform: [{translateX: x}, {translateY: y}],
     }),
   );
 }

@@ -58,8 +58,9 @@ export function useMap(initialFocus: Focus): MapController {
   useAnimatedReaction(
     () => size && getViewport(camera.get(), size),
     (current, previous) => {
-      // handleLayout sets the first viewport.
-      if (current && previous && !isSameViewport(current, previous)) {
+      // On the first run, the camera may already have left the initial viewport.
+      const reported = previous ?? viewport;
+      if (current && reported && !isSameViewport(current, reported)) {
         scheduleOnRN(setViewport, current);
       }
     },

@@ -152,3 +152,13 @@ func TestCalendarsListTheClinicFirstThenProfessionalsInAlbanianOrder(t *testing.
 	}
 	assert.Equal(t, []string{"Klinika Vita", "Çela", "Dr. Arta Krasniqi", "Zeka"}, names)
 }
+
+func TestDayIsClosedOnlyIfEverySelectedCalendarIs(t *testing.T) {
+	c := newTestClinic(t)
+	c.Exec(`DELETE FROM weekly_hours WHERE weekday = 2`)
+
+	counts, err := c.service.CountAppointments(t.Context(), c.manager, nil, nil)
+
+	require.NoError(t, err)
+	assert.Equal(t, []agenda.DayCount{{Date: tomorrow - 1}, {Date: tomorrow, IsClosed: true}}, counts[:2])
+}

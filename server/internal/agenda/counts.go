@@ -18,6 +18,8 @@ import (
 type DayCount struct {
 	Date             localtime.Date
 	AppointmentCount int
+	// IsClosed is true if every selected calendar is closed on Date.
+	IsClosed bool
 }
 
 // CountAppointments returns the counts of the 14 days from fromDate, which defaults to today.
@@ -28,7 +30,8 @@ func (s *Service) CountAppointments(
 	if err := actor.RequireStaff(); err != nil {
 		return nil, err
 	}
-	firstDate, err := schedule.ResolveDate("from", fromDate, s.clock.Now())
+	now := s.clock.Now()
+	firstDate, err := schedule.ResolveDate("from", fromDate, now)
 	if err != nil {
 		return nil, err
 	}
@@ -48,9 +51,24 @@ func (s *Service) CountAppointments(
 	if err != nil {
 		return nil, fmt.Errorf("count appointments from %s: %w", firstDate, err)
 	}
+	providerIDs, err := s.listCalendarIDs(ctx, actor, providerID)
+	if err != nil {
+		return nil, err
+	}
+	window := schedule.NewStaffWindow(now, firstDate, schedule.WindowDayCount)
+	calendars, err := schedule.LoadWindowCalendars(ctx, s.pool, providerIDs, window)
+	if err != nil {
+		return nil, err
+	}
+
 	counts := make([]DayCount, schedule.WindowDayCount)
 	for index := range counts {
-		counts[index].Date = firstDate + localtime.Date(index)
+		counts[index] = DayCount{Date: firstDate + localtime.Date(index), IsClosed: true}
+	}
+	for _, calendar := range calendars {
+		for index, day := range calendar.ListSlots(window, 0) {
+			counts[index].IsClosed = counts[index].IsClosed && day.IsClosed
+		}
 	}
 	for _, start := range starts {
 		counts[localtime.DateOf(start)-firstDate].AppointmentCount++

@@ -60,5 +60,5 @@ func encodeAgendaItem(item agenda.Item) AgendaItem {
 }
 
 func encodeAgendaDay(count agenda.DayCount) AgendaDay {
-	return AgendaDay{Date: count.Date, AppointmentCount: count.AppointmentCount}
+	return AgendaDay{Date: count.Date, AppointmentCount: count.AppointmentCount, Closed: count.IsClosed}
 }

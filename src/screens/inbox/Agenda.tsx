@@ -43,14 +43,13 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
   });
 
   function toStripDay(stripDate: string): StripDay {
-    const count = countsQuery.currentData?.days.find(
-      day => day.date === stripDate,
-    )?.appointmentCount;
-    return {
-      date: stripDate,
-      caption: count ? t('inbox.agenda.count', {count}) : '–',
-      isMuted: count === 0,
-    };
+    const day = countsQuery.currentData?.days.find(other => other.date === stripDate);
+    if (day?.appointmentCount) {
+      return {date: stripDate, caption: t('inbox.agenda.count', {count: day.appointmentCount})};
+    }
+    return day?.closed
+      ? {date: stripDate, caption: t('common.calendar.closed'), isMuted: true}
+      : {date: stripDate, caption: '–'};
   }
 
   const findCalendarName = (id: string) =>

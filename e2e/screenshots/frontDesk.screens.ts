@@ -172,3 +172,15 @@ test('schedule time off', async ({app, page, factory, t}) => {
   await tap(page, 'switch', t('schedule.timeOff.allDay'));
   await captureScreen(page, 'schedule-time-off-form');
 });
+
+test('schedule of a linked professional', async ({app, page, factory, t}) => {
+  await app.launch({
+    actor: await factory.getActor(
+      testLogins.clinicManager.email,
+      'clinicManager',
+    ),
+  });
+  await tap(page, 'tab', t('common.tabs.Schedule'));
+  await tap(page, 'radio', 'Dr. Arta Krasniqi');
+  await captureLoaded(page, 'schedule-clinic');
+});

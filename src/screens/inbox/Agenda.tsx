@@ -43,9 +43,14 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
   });
 
   function toStripDay(stripDate: string): StripDay {
-    const day = countsQuery.currentData?.days.find(other => other.date === stripDate);
+    const day = countsQuery.currentData?.days.find(
+      other => other.date === stripDate,
+    );
     if (day?.appointmentCount) {
-      return {date: stripDate, caption: t('inbox.agenda.count', {count: day.appointmentCount})};
+      return {
+        date: stripDate,
+        caption: t('inbox.agenda.count', {count: day.appointmentCount}),
+      };
     }
     return day?.closed
       ? {date: stripDate, caption: t('common.calendar.closed'), isMuted: true}

@@ -41,6 +41,7 @@ function Gap({item: {providerId, start, end}, calendarName}: AgendaEntryProps) {
   const isOnline = useIsOnline();
   return (
     <Touchable
+      role="button"
       aria-label={joinDetails(
         t('inbox.agenda.bookGap', {time: formatTimeRange(start, end)}),
         calendarName,
@@ -71,7 +72,7 @@ function Gap({item: {providerId, start, end}, calendarName}: AgendaEntryProps) {
 function TimeOff({item: {start, end, reason}, calendarName}: AgendaEntryProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const title = t('schedule.timeOff.title');
+  const title = t('inbox.agenda.timeOff');
   const isAllDay = toLocalTime(start) === toLocalTime(end);
   return (
     <View style={styles.outline}>

@@ -64,7 +64,11 @@ export function MoveBookingScreen({
             />
           </Card>
         )}
-        <StaffSlotPicker query={query} choice={choice} />
+        <StaffSlotPicker
+          query={query}
+          choice={choice}
+          currentStart={booking?.start}
+        />
       </ScrollContent>
       {moved?.requiresCall && (
         <Dialog {...buildCallStep(moved, navigation.goBack)} />

@@ -32,10 +32,16 @@ export function useStaffSlotChoice(initialStart?: string) {
 interface StaffSlotPickerProps {
   query: QueryState<SlotDays>;
   choice: ReturnType<typeof useStaffSlotChoice>;
+  /** The start of the booking that is being moved, which is not offered. */
+  currentStart?: string;
 }
 
 /** The patient's slot picker, without its limit of 14 days. */
-export function StaffSlotPicker({query, choice}: StaffSlotPickerProps) {
+export function StaffSlotPicker({
+  query,
+  choice,
+  currentStart,
+}: StaffSlotPickerProps) {
   const {t} = useTranslation();
   return (
     <>
@@ -43,7 +49,10 @@ export function StaffSlotPicker({query, choice}: StaffSlotPickerProps) {
         {({days}) => (
           <SlotPicker
             key={choice.fromDate}
-            days={days}
+            days={days.map(day => ({
+              ...day,
+              slots: day.slots.filter(({start}) => start !== currentStart),
+            }))}
             selectedStart={choice.start}
             onSelect={slot => choice.setStart(slot?.start)}
             empty={

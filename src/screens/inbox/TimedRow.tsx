@@ -5,7 +5,6 @@ import type {AppointmentRequest, Booking} from '../../api';
 import {Badge, Icon, Text, Touchable} from '../../components';
 import {useAppNavigation} from '../../navigation/stack';
 import {minTouchSize, spacing, useTheme, type Colors} from '../../theme';
-import {joinDetails} from '../../utils/text';
 import {toLocalTime} from '../../utils/time';
 import {useAppointmentNames} from './useAppointmentNames';
 
@@ -63,6 +62,7 @@ export function BookingRow({booking}: {booking: Booking}) {
     useAppointmentNames();
   return (
     <Touchable
+      role="button"
       onPress={() =>
         navigation.navigate('StaffBookingDetail', {bookingId: booking.id})
       }>
@@ -72,10 +72,7 @@ export function BookingRow({booking}: {booking: Booking}) {
         dividerColor={booking.status === 'confirmed' ? 'accent' : 'border'}
         title={getVisitorName(booking)}
         details={[
-          joinDetails(
-            booking.serviceName,
-            t(`inbox.sources.${booking.source}`),
-          ),
+          booking.serviceName ?? t(`inbox.sources.${booking.source}`),
           describeArranger(booking),
           findCalendarName(booking),
         ]}
@@ -102,6 +99,7 @@ export function AcceptedRequestRow({
     useAppointmentNames();
   return (
     <Touchable
+      role="button"
       onPress={() =>
         navigation.navigate('StaffRequestDetail', {requestId: request.id})
       }>

@@ -1,21 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {api, getErrorCode, type Booking} from '../../api';
-import {
-  Button,
-  FormTextField,
-  Icon,
-  ListRow,
-  Notice,
-  Sheet,
-  SubmitButton,
-  Text,
-} from '../../components';
-import {useFormat} from '../../i18n/format';
-import {CallButton} from '../inbox/CallButton';
-import {useAppointmentNames} from '../inbox/useAppointmentNames';
+import {FormTextField, Notice, Sheet, SubmitButton} from '../../components';
 import {noteLimit, useNoteForm} from '../inbox/useNoteForm';
+import {CallList, Checklist} from './AffectedBookingLists';
 
 export interface AffectedBookings {
   bookings: Booking[];
@@ -86,7 +74,11 @@ export function AffectedBookingsSheet({
 
   const sheetProps = {
     isOpen,
-    onClose: () => setIsOpen(isSubmitting),
+    onClose() {
+      if (!isSubmitting) {
+        setIsOpen(false);
+      }
+    },
     onHidden: () => onHidden(isSaved),
   };
 
@@ -142,81 +134,5 @@ export function AffectedBookingsSheet({
         />
       )}
     </Sheet>
-  );
-}
-
-interface ChecklistProps {
-  bookings: Booking[];
-  selectedIds: string[];
-  onChange(selectedIds: string[]): void;
-}
-
-function Checklist({bookings, selectedIds, onChange}: ChecklistProps) {
-  const {t} = useTranslation();
-  const {formatDateTime} = useFormat();
-  const {getVisitorName} = useAppointmentNames();
-  return (
-    <View>
-      <Text variant="small" color="secondary">
-        {t('schedule.affected.hint')}
-      </Text>
-      {bookings.map(booking => {
-        const isSelected = selectedIds.includes(booking.id);
-        return (
-          <ListRow
-            key={booking.id}
-            role="checkbox"
-            aria-checked={isSelected}
-            title={getVisitorName(booking)}
-            description={formatDateTime(booking.start)}
-            trailing={
-              <Icon
-                name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                size={24}
-              />
-            }
-            onPress={() =>
-              onChange(
-                isSelected
-                  ? selectedIds.filter(id => id !== booking.id)
-                  : [...selectedIds, booking.id],
-              )
-            }
-          />
-        );
-      })}
-      {bookings.length > 1 &&
-        bookings.some(({id}) => !selectedIds.includes(id)) && (
-          <Button
-            compact
-            variant="tonal"
-            label={t('schedule.affected.selectAll')}
-            onPress={() =>
-              onChange([...selectedIds, ...bookings.map(({id}) => id)])
-            }
-          />
-        )}
-    </View>
-  );
-}
-
-function CallList({bookings}: {bookings: Booking[]}) {
-  const {t} = useTranslation();
-  const {formatDateTime} = useFormat();
-  const {getVisitorName} = useAppointmentNames();
-  return (
-    <View>
-      <Text variant="small" color="secondary">
-        {t('schedule.affected.callHint')}
-      </Text>
-      {bookings.map(booking => (
-        <ListRow
-          key={booking.id}
-          title={getVisitorName(booking)}
-          description={formatDateTime(booking.start)}
-          trailing={<CallButton appointment={booking} />}
-        />
-      ))}
-    </View>
   );
 }

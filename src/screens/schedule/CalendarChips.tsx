@@ -1,6 +1,12 @@
+import {useEffect, useRef, useState, type ComponentRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Calendar} from '../../api';
-import {Chip, ChipStrip} from '../../components';
+import {Chip} from '../../components';
+import {spacing} from '../../theme';
+
+/** How much of the previous chip stays visible beside the selected one. */
+const previousChipWidth = 64;
 
 interface CalendarChipsProps {
   calendars: Calendar[];
@@ -10,7 +16,7 @@ interface CalendarChipsProps {
   onSelectAll?(): void;
 }
 
-/** Picks one of a clinic's calendars. It shows nothing when there is only one. */
+/** Picks one of a clinic's calendars and keeps it in view. It shows nothing when there is only one. */
 export function CalendarChips({
   calendars,
   selectedId,
@@ -18,11 +24,27 @@ export function CalendarChips({
   onSelectAll,
 }: CalendarChipsProps) {
   const {t} = useTranslation();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
+  const selectedOffset = offsets[selectedId ?? ''] ?? 0;
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({
+      x: Math.max(0, selectedOffset - previousChipWidth),
+    });
+  }, [selectedOffset]);
+
   if (calendars.length < 2) {
     return null;
   }
   return (
-    <ChipStrip>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}>
       {onSelectAll && (
         <Chip
           role="radio"
@@ -31,16 +53,26 @@ export function CalendarChips({
           onPress={onSelectAll}
         />
       )}
-      {calendars.map(({provider}) => (
-        <Chip
-          key={provider.id}
-          role="radio"
-          icon={provider.kind === 'clinic' ? 'hospital-building' : undefined}
-          label={provider.name}
-          selected={provider.id === selectedId}
-          onPress={() => onSelect(provider.id)}
-        />
+      {calendars.map(({provider: {id, kind, name}}) => (
+        <View
+          key={id}
+          onLayout={({nativeEvent: {layout}}) =>
+            setOffsets(current => ({...current, [id]: layout.x}))
+          }>
+          <Chip
+            role="radio"
+            icon={kind === 'clinic' ? 'hospital-building' : undefined}
+            label={name}
+            selected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        </View>
       ))}
-    </ChipStrip>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: {flexGrow: 0, marginHorizontal: -spacing.margin},
+  chips: {gap: spacing.small, paddingHorizontal: spacing.margin},
+});

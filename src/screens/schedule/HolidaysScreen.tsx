@@ -5,7 +5,6 @@ import {
   Badge,
   Card,
   Header,
-  Icon,
   ListRow,
   Notice,
   QueryContent,
@@ -15,6 +14,7 @@ import {
 } from '../../components';
 import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
+import {CheckboxRow} from './CheckboxRow';
 import {useAddTimeOff} from './useScheduleChange';
 
 export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
@@ -64,17 +64,11 @@ export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
     }
     const isSelected = selectedHolidays.includes(holiday);
     return (
-      <ListRow
+      <CheckboxRow
         key={date}
         {...texts}
-        role="checkbox"
-        aria-checked={isSelected}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            size={24}
-          />
-        }
+        checked={isSelected}
+
         onPress={() =>
           setSkippedDates(
             isSelected

@@ -2,7 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {api} from '../../api';
+import {api, type Calendar} from '../../api';
 import {
   Dialog,
   Header,
@@ -31,9 +31,15 @@ export function ScheduleScreen({
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Schedule'>) {
   const ownProviderId = useActiveMembership()?.providerId;
-  const providerId = route.params?.providerId ?? ownProviderId;
+  const calendars = api.useListCalendarsQuery().data?.items;
+  const requestedId = route.params?.providerId;
+  const isUnlinked = calendars?.every(
+    ({provider}) => provider.id !== requestedId,
+  );
+  const providerId = requestedId && !isUnlinked ? requestedId : ownProviderId;
   return providerId ? (
     <ScheduleEditor
+      calendars={calendars ?? []}
       providerId={providerId}
       onSelectCalendar={id => navigation.setParams({providerId: id})}
     />
@@ -41,15 +47,19 @@ export function ScheduleScreen({
 }
 
 interface ScheduleEditorProps {
+  calendars: Calendar[];
   providerId: string;
   onSelectCalendar(providerId: string): void;
 }
 
-function ScheduleEditor({providerId, onSelectCalendar}: ScheduleEditorProps) {
+function ScheduleEditor({
+  calendars,
+  providerId,
+  onSelectCalendar,
+}: ScheduleEditorProps) {
   const {t} = useTranslation();
   const {formatWeekday} = useFormat();
   const getFieldErrorMessage = useFieldErrorMessage();
-  const calendars = api.useListCalendarsQuery().data?.items ?? [];
   const editor = useScheduleEditor(providerId);
   const {query, change, draft, isDirty} = editor;
   // The calendar to show once the user agrees to discard the draft.
@@ -58,8 +68,10 @@ function ScheduleEditor({providerId, onSelectCalendar}: ScheduleEditorProps) {
   useUnsavedReminder(isDirty);
 
   function selectCalendar(id: string) {
-    if (id !== providerId) {
-      (isDirty ? setNextProviderId : onSelectCalendar)(id);
+    if (!isDirty) {
+      onSelectCalendar(id);
+    } else if (id !== providerId) {
+      setNextProviderId(id);
     }
   }
 

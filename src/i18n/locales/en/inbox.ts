@@ -38,6 +38,7 @@ export const inbox = {
     today: 'Today',
     count_one: '{{count}} visit',
     count_other: '{{count}} visits',
+    timeOff: 'Time off',
     free: 'Free',
     freeHint: 'Tap to book a patient',
     bookGap: 'Free {{time}}, book a patient',

@@ -31,13 +31,20 @@ test('appointments without content', async ({app, page, factory, t}) => {
   await captureScreen(page, 'appointments-error');
   stopFailing();
   await tapButton(page, t('common.actions.retry'));
-  await expect(page.getByText(t('appointments.empty.bookingsTitle'))).toBeVisible();
+  await expect(
+    page.getByText(t('appointments.empty.bookingsTitle')),
+  ).toBeVisible();
   await captureScreen(page, 'appointments-empty');
 });
 
 test('bookings and their details', async ({app, page, factory, t}) => {
   const {patient, dentist, cardiologist} = await createParties(factory);
-  await factory.createBooking({provider: dentist, service: dentist.services[0], patient, start: getKosovoInstant(1, '09:30')});
+  await factory.createBooking({
+    provider: dentist,
+    service: dentist.services[0],
+    patient,
+    start: getKosovoInstant(1, '09:30'),
+  });
   const laterId = await factory.createBooking({
     provider: cardiologist,
     service: cardiologist.services[0],
@@ -67,7 +74,9 @@ test('bookings and their details', async ({app, page, factory, t}) => {
   await captureScreen(page, 'reschedule');
   await tapButton(page, t('common.actions.back'));
 
-  await page.getByText(t('appointments.bookingStatuses.cancelledByProvider')).click();
+  await page
+    .getByText(t('appointments.bookingStatuses.cancelledByProvider'))
+    .click();
   await expect(page.getByText('Ju kërkojmë ndjesë')).toBeVisible();
   await captureScreen(page, 'booking-detail-cancelled');
   await tapButton(page, t('common.actions.back'));
@@ -81,9 +90,18 @@ test('bookings and their details', async ({app, page, factory, t}) => {
   await captureScreen(page, 'booking-detail');
 });
 
-test('a booking that is too close to cancel', async ({app, page, factory, t}) => {
+test('a booking that is too close to cancel', async ({
+  app,
+  page,
+  factory,
+  t,
+}) => {
   const {patient, dentist} = await createParties(factory);
-  await factory.createBooking({provider: dentist, patient, start: addMinutes(new Date(), 90)});
+  await factory.createBooking({
+    provider: dentist,
+    patient,
+    start: addMinutes(new Date(), 90),
+  });
   await app.launch({actor: patient});
   await page.getByRole('tab', {name: t('common.tabs.Appointments')}).click();
   await tapButton(page, t('appointments.cancel.booking.action'));
@@ -96,7 +114,11 @@ test('a booking that is too close to cancel', async ({app, page, factory, t}) =>
 
 test('requests and their details', async ({app, page, factory, t}) => {
   const {patient, dentist, cardiologist} = await createParties(factory);
-  await factory.createRequest({provider: dentist, patient, partOfDay: 'morning'});
+  await factory.createRequest({
+    provider: dentist,
+    patient,
+    partOfDay: 'morning',
+  });
   await factory.createRequest({
     provider: cardiologist,
     patient,
@@ -110,7 +132,11 @@ test('requests and their details', async ({app, page, factory, t}) => {
   await expect(page.getByText(t('appointments.sections.closed'))).toBeVisible();
   await captureScreen(page, 'requests');
 
-  await page.getByText(t('appointments.requestStatuses.pending'), {exact: true}).click();
-  await expect(page.getByText(t('appointments.detail.preferred'))).toBeVisible();
+  await page
+    .getByText(t('appointments.requestStatuses.pending'), {exact: true})
+    .click();
+  await expect(
+    page.getByText(t('appointments.detail.preferred')),
+  ).toBeVisible();
   await captureScreen(page, 'request-detail');
 });

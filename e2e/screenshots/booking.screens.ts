@@ -3,8 +3,14 @@ import type {Factory} from '../../dev/data/Factory';
 import {captureScreen, expect, getKosovoInstant, test} from '../harness';
 import {tapButton} from '../steps/booking';
 
-async function createPastVisit(factory: Factory, name = 'Dr. Arbnora Kastrati') {
-  const clinic = await factory.createProvider({kind: 'clinic', name: 'Klinika Dentare Arbëria'});
+async function createPastVisit(
+  factory: Factory,
+  name = 'Dr. Arbnora Kastrati',
+) {
+  const clinic = await factory.createProvider({
+    kind: 'clinic',
+    name: 'Klinika Dentare Arbëria',
+  });
   const provider = await factory.createProvider({
     name,
     clinic,
@@ -19,7 +25,12 @@ async function createPastVisit(factory: Factory, name = 'Dr. Arbnora Kastrati') 
     ],
   });
   const patient = await factory.createPatient();
-  await factory.createBooking({provider, patient, status: 'completed', start: getKosovoInstant(-20, '10:00')});
+  await factory.createBooking({
+    provider,
+    patient,
+    status: 'completed',
+    start: getKosovoInstant(-20, '10:00'),
+  });
   return {provider, patient};
 }
 
@@ -33,7 +44,9 @@ test('slot picker states', async ({app, page, factory, t}) => {
   const stopFailing = await app.failRequests('GET /providers/*/slots');
   const release = await app.holdRequests('GET /providers/*/slots');
   await tapButton(page, t('appointments.actions.bookAgain'));
-  await expect(page.getByRole('button', {name: t('booking.service.changeLabel')})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: t('booking.service.changeLabel')}),
+  ).toBeVisible();
   await captureScreen(page, 'slots-loading');
   release();
   await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
@@ -46,11 +59,16 @@ test('slot picker states', async ({app, page, factory, t}) => {
   await tapButton(page, t('booking.service.changeLabel'));
   await captureScreen(page, 'slots-services');
   await tapButton(page, t('common.actions.done'));
-  await page.getByRole('tab', {name: t('common.calendar.closed')}).last().click();
+  await page
+    .getByRole('tab', {name: t('common.calendar.closed')})
+    .last()
+    .click();
   await app.setDeviceState({isOnline: false});
   await captureScreen(page, 'slots-closed-day-offline');
 
-  await factory.query('DELETE FROM weekly_hours WHERE provider_id = $1', [provider.id]);
+  await factory.query('DELETE FROM weekly_hours WHERE provider_id = $1', [
+    provider.id,
+  ]);
   await app.setDeviceState({isOnline: true});
   await expect(page.getByText(t('booking.slots.noneTitle'))).toBeVisible();
   await captureScreen(page, 'slots-empty');
@@ -74,13 +92,21 @@ test('booking confirmation states', async ({app, page, factory, t}) => {
   await tapButton(page, t('booking.confirm.submit'));
   await captureScreen(page, 'confirm-submitting');
   release();
-  await expect(page.getByRole('button', {name: t('common.actions.directions')})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: t('common.actions.directions')}),
+  ).toBeVisible();
   await captureScreen(page, 'booking-success');
 });
 
 test('request form states', async ({app, page, factory, t}) => {
-  const {provider, patient} = await createPastVisit(factory, 'Prof. Dr. Shpresa Abdurrahmani-Gjonbalaj, spec. e ortodoncisë');
-  await factory.query('UPDATE providers SET bookings_enabled = false WHERE id = $1', [provider.id]);
+  const {provider, patient} = await createPastVisit(
+    factory,
+    'Prof. Dr. Shpresa Abdurrahmani-Gjonbalaj, spec. e ortodoncisë',
+  );
+  await factory.query(
+    'UPDATE providers SET bookings_enabled = false WHERE id = $1',
+    [provider.id],
+  );
   await app.launch({actor: patient});
   await page.getByRole('tab', {name: t('common.tabs.Appointments')}).click();
   await tapButton(page, t('appointments.actions.requestAgain'));

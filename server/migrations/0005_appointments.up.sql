@@ -34,9 +34,9 @@ CREATE TABLE bookings (
         WHERE (status = 'confirmed')
 );
 
-CREATE INDEX ON bookings (provider_id, starts_at);
-CREATE INDEX ON bookings (clinic_id, starts_at) WHERE clinic_id IS NOT NULL;
-CREATE INDEX ON bookings (patient_user_id, starts_at) WHERE patient_user_id IS NOT NULL;
+CREATE INDEX ON bookings (provider_id, starts_at, id);
+CREATE INDEX ON bookings (clinic_id, starts_at, id) WHERE clinic_id IS NOT NULL;
+CREATE INDEX ON bookings (patient_user_id, starts_at, id) WHERE patient_user_id IS NOT NULL;
 CREATE INDEX ON bookings (service_id) WHERE service_id IS NOT NULL;
 CREATE INDEX ON bookings (provider_id, starts_at) WHERE status = 'confirmed' AND earlier_slot_alert;
 
@@ -65,9 +65,9 @@ CREATE TABLE appointment_requests (
 );
 
 CREATE INDEX ON appointment_requests (provider_id, status, proposed_start);
-CREATE INDEX ON appointment_requests (provider_id, created_at);
+CREATE INDEX ON appointment_requests (provider_id, created_at, id);
 CREATE INDEX ON appointment_requests (clinic_id, status, proposed_start) WHERE clinic_id IS NOT NULL;
-CREATE INDEX ON appointment_requests (clinic_id, created_at) WHERE clinic_id IS NOT NULL;
+CREATE INDEX ON appointment_requests (clinic_id, created_at, id) WHERE clinic_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (patient_user_id, status) WHERE patient_user_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (blocked_date_id) WHERE blocked_date_id IS NOT NULL;
 CREATE INDEX ON appointment_requests (created_at) WHERE status = 'pending';

@@ -83,7 +83,6 @@ export function BookAgainButton({
   return provider.bookingsEnabled ? (
     <Button
       {...look}
-      icon="calendar-refresh-outline"
       label={t('appointments.actions.bookAgain')}
       onPress={() => navigation.navigate('SlotPicker', {providerId, serviceId})}
     />

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../api';
-import {ButtonRow} from '../../components';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useFormat} from '../../i18n/format';
 import {useAppNavigation} from '../../navigation/stack';
@@ -12,7 +11,7 @@ import {
   DirectionsButton,
   RescheduleButton,
 } from './ActionButtons';
-import {AppointmentCard} from './AppointmentCard';
+import {AppointmentCard, CardActions} from './AppointmentCard';
 import {CancelBookingButton} from './CancelButtons';
 import {CancellationDeadline} from './CancellationDeadline';
 import {EarlierSlotOffer} from './EarlierSlot';
@@ -52,13 +51,13 @@ export function BookingCard({booking, isNext}: BookingCardProps) {
       <EarlierSlotOffer booking={booking} />
       {isNext && (
         <>
-          <ButtonRow>
+          <CardActions>
             <DirectionsButton provider={provider} />
             {provider.bookingsEnabled && (
               <RescheduleButton compact variant="tonal" booking={booking} />
             )}
             <CancelBookingButton compact booking={booking} />
-          </ButtonRow>
+          </CardActions>
           <CancellationDeadline cancellableUntil={booking.cancellableUntil} />
         </>
       )}

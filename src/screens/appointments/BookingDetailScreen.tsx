@@ -4,7 +4,6 @@ import {
   ButtonRow,
   CardListSkeleton,
   Header,
-  Notice,
   QueryContent,
   Screen,
   ScrollContent,
@@ -22,7 +21,7 @@ import {CancelBookingButton} from './CancelButtons';
 import {CancellationDeadline} from './CancellationDeadline';
 import {DetailsCard} from './DetailsCard';
 import {EarlierSlotOffer, EarlierSlotSwitch} from './EarlierSlot';
-import {bookingTones} from './StatusBadges';
+import {BookingStatusNotice} from './StatusBadges';
 
 export function BookingDetailScreen({route}: ScreenProps<'BookingDetail'>) {
   const {t} = useTranslation();
@@ -52,11 +51,7 @@ function BookingDetails({booking}: {booking: Booking}) {
 
   return (
     <>
-      <Notice
-        tone={bookingTones[status]}
-        title={t(`appointments.bookingStatuses.${status}`)}
-        message={booking.cancellationNote}
-      />
+      <BookingStatusNotice booking={booking} />
       <EarlierSlotOffer booking={booking} />
       <BookingSummary withLinks booking={booking} />
       {isUpcoming && provider.bookingsEnabled && (

@@ -4,12 +4,10 @@ import {
   ButtonRow,
   CardListSkeleton,
   Header,
-  Notice,
   QueryContent,
   Screen,
   ScrollContent,
 } from '../../components';
-import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
 import {formatPhone} from '../../utils/text';
 import {SummaryCard} from '../booking/SummaryCard';
@@ -17,7 +15,7 @@ import {CallButton, RequestAgainButton} from './ActionButtons';
 import {CancelRequestButton} from './CancelButtons';
 import {CancellationDeadline} from './CancellationDeadline';
 import {DetailsCard} from './DetailsCard';
-import {requestTones} from './StatusBadges';
+import {RequestStatusNotice} from './StatusBadges';
 import {isRequestOpen, useRequestTime} from './useRequestTime';
 
 export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
@@ -38,29 +36,6 @@ export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
         </QueryContent>
       </ScrollContent>
     </Screen>
-  );
-}
-
-function RequestStatusNotice({
-  request: {status, expiresAt, providerNote},
-}: {
-  request: AppointmentRequest;
-}) {
-  const {t} = useTranslation();
-  const {formatInlineDateTime} = useFormat();
-  const explanations: Partial<Record<typeof status, string>> = {
-    pending: t('appointments.detail.pending', {
-      time: formatInlineDateTime(expiresAt),
-    }),
-    expired: t('appointments.detail.expired'),
-  };
-  return (
-    <Notice
-      tone={requestTones[status]}
-      icon={status === 'pending' ? 'timer-sand' : undefined}
-      title={t(`appointments.requestStatuses.${status}`)}
-      message={explanations[status] ?? providerNote}
-    />
   );
 }
 

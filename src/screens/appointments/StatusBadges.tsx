@@ -1,16 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import type {BookingStatus, RequestStatus} from '../../api';
-import {Badge} from '../../components';
+import type {
+  AppointmentRequest,
+  Booking,
+  BookingStatus,
+  RequestStatus,
+} from '../../api';
+import {Badge, Notice} from '../../components';
+import {useFormat} from '../../i18n/format';
 import type {Tone} from '../../theme';
 
-export const bookingTones: Record<BookingStatus, Tone> = {
+const bookingTones: Record<BookingStatus, Tone> = {
   confirmed: 'success',
   completed: 'info',
   cancelledByPatient: 'neutral',
   cancelledByProvider: 'error',
 };
 
-export const requestTones: Record<RequestStatus, Tone> = {
+const requestTones: Record<RequestStatus, Tone> = {
   pending: 'warning',
   accepted: 'success',
   declined: 'error',
@@ -42,6 +48,47 @@ export function RequestStatusBadge({status}: {status: RequestStatus}) {
     <Badge
       label={t(`appointments.requestStatuses.${status}`)}
       tone={requestTones[status]}
+    />
+  );
+}
+
+/** A neutral notice would have the colour of the page behind it. */
+const toNoticeTone = (tone: Tone) => (tone === 'neutral' ? 'info' : tone);
+
+export function BookingStatusNotice({
+  booking: {status, cancellationNote},
+}: {
+  booking: Booking;
+}) {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone={toNoticeTone(bookingTones[status])}
+      title={t(`appointments.bookingStatuses.${status}`)}
+      message={cancellationNote}
+    />
+  );
+}
+
+export function RequestStatusNotice({
+  request: {status, expiresAt, providerNote},
+}: {
+  request: AppointmentRequest;
+}) {
+  const {t} = useTranslation();
+  const {formatInlineDateTime} = useFormat();
+  const explanations: Partial<Record<RequestStatus, string>> = {
+    pending: t('appointments.detail.pending', {
+      time: formatInlineDateTime(expiresAt),
+    }),
+    expired: t('appointments.detail.expired'),
+  };
+  return (
+    <Notice
+      tone={toNoticeTone(requestTones[status])}
+      icon={status === 'pending' ? 'timer-sand' : undefined}
+      title={t(`appointments.requestStatuses.${status}`)}
+      message={explanations[status] ?? providerNote}
     />
   );
 }

@@ -21,7 +21,6 @@ export function ContactFields({isPhoneOptional}: {isPhoneOptional?: boolean}) {
         hint={t('booking.contact.phoneHint')}
         optional={isPhoneOptional}
         icon="phone-outline"
-        placeholder="044 123 456"
         keyboardType="phone-pad"
         autoComplete="tel"
         returnKeyType="done"

@@ -27,10 +27,8 @@ export function useSlotSelection(days: SlotDay[] | undefined) {
   };
 }
 
-type PickerDay = SlotDay & {closed?: boolean};
-
 interface SlotPickerProps {
-  days: PickerDay[];
+  days: SlotDay[];
   selectedStart: string | undefined;
   /** Receives undefined when the user moves to another day. */
   onSelect(slot: Slot | undefined): void;
@@ -63,7 +61,7 @@ export function SlotPicker({
     }
   }
 
-  function toStripDay({date, closed, slots}: PickerDay): StripDay {
+  function toStripDay({date, closed, slots}: SlotDay): StripDay {
     if (slots.length > 0) {
       return {date, caption: t('booking.slots.free', {count: slots.length})};
     }

@@ -1,7 +1,7 @@
 export const request = {
   title: 'Request appointment',
   intro:
-    'Say when suits you. They’ll reply with a time within 7 days, or the request expires.',
+    'The practice proposes a time. Without an answer, the request expires after 7 days.',
   when: 'When suits you?',
   fromDate: 'From',
   toDate: 'Until',

@@ -51,7 +51,7 @@ export const booking: Translation<typeof english> = {
     viewAppointments: 'Shiko terminet e mia',
   },
   reschedule: {
-    title: 'Ndrysho orarin',
+    title: 'Zhvendos terminin',
     current: 'Tani: {{time}}',
     submit: 'Zhvendos',
     done: 'Termini u zhvendos: {{time}}',

@@ -4,7 +4,7 @@ import type {request as english} from '../en/request';
 export const request: Translation<typeof english> = {
   title: 'Kërko termin',
   intro:
-    'Tregoni kur ju përshtatet. Ata ju propozojnë një orar brenda 7 ditësh, përndryshe kërkesa skadon.',
+    'Ordinanca ju propozon një orar. Pa përgjigje, kërkesa skadon pas 7 ditësh.',
   when: 'Kur ju përshtatet?',
   fromDate: 'Nga',
   toDate: 'Deri më',

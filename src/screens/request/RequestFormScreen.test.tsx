@@ -1,0 +1,123 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  buildProvider,
+  buildRequest,
+  buildSession,
+  createFakeApi,
+} from '../../../dev/fakeApi';
+import {renderApp} from '../../testing/renderApp';
+import {addDays, getToday} from '../../utils/time';
+import {findButton, pressButton} from '../booking/testSupport';
+
+const reasonLabel = 'Reason for the visit (optional)';
+
+async function renderForm({pendingCount = 0} = {}) {
+  const provider = buildProvider();
+  const session = buildSession({lastContactPhone: '+38349123456'});
+  const requests = Array.from({length: pendingCount}, () =>
+    buildRequest(provider, session),
+  );
+  const context = await renderApp({
+    fakeApi: createFakeApi({providers: [provider], requests}),
+    session,
+    route: {name: 'RequestForm', params: {providerId: provider.id}},
+  });
+  await findButton('Send request');
+  return context;
+}
+
+const typeReason = (text: string) =>
+  fireEvent.changeText(screen.getByLabelText(reasonLabel), text);
+
+test('a sent request shows as pending in My appointments', async () => {
+  const {user, fakeApi} = await renderForm();
+  await user.press(screen.getByRole('radio', {name: 'Morning'}));
+  typeReason('Toothache');
+
+  await pressButton(user, 'Send request');
+
+  expect(await findButton(/Morning.*Toothache.*Pending/)).toBeOnTheScreen();
+  expect(fakeApi.state.requests).toMatchObject([
+    {partOfDay: 'morning', contactPhone: '049 123 456'},
+  ]);
+});
+
+test('a first date after the last one moves the last one too', async () => {
+  const date = addDays(getToday(), 20);
+  const {user, fakeApi} = await renderForm();
+  await pressButton(user, /^From:/);
+  fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), date);
+  await pressButton(user, 'Done');
+
+  await pressButton(user, 'Send request');
+
+  await screen.findByText('Request sent');
+  expect(fakeApi.state.requests).toMatchObject([
+    {fromDate: date, toDate: date},
+  ]);
+});
+
+test('the phone number is required', async () => {
+  const {user} = await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '');
+
+  await pressButton(user, 'Send request');
+
+  expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+});
+
+test('a reason of 501 characters is refused', async () => {
+  const {user} = await renderForm();
+  typeReason('a'.repeat(501));
+
+  await pressButton(user, 'Send request');
+
+  expect(await screen.findByText('This is too long.')).toBeOnTheScreen();
+});
+
+test('a reason of 500 emoji is accepted', async () => {
+  const {user} = await renderForm();
+  typeReason('🦷'.repeat(500));
+
+  await pressButton(user, 'Send request');
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+});
+
+test('a fourth pending request shows the limit and keeps the input', async () => {
+  const {user} = await renderForm({pendingCount: 3});
+  typeReason('Toothache');
+
+  await pressButton(user, 'Send request');
+
+  expect(
+    await screen.findByText(/already have 3 pending requests/),
+  ).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Toothache')).toBeOnTheScreen();
+});
+
+test('sending is disabled offline', async () => {
+  const {controls} = await renderForm();
+
+  act(() => controls.setState({isOnline: false}));
+
+  expect(await screen.findByText('Needs internet')).toBeOnTheScreen();
+  expect(await findButton('Send request')).toBeDisabled();
+});
+
+test('going back with a typed reason asks first', async () => {
+  const {user} = await renderForm();
+  typeReason('Toothache');
+
+  await pressButton(user, 'Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('the emergency notice dials 112', async () => {
+  const {user, controls} = await renderForm();
+
+  await pressButton(user, 'Call 112');
+
+  expect(controls.getState().openedUrls).toEqual(['tel:112']);
+});

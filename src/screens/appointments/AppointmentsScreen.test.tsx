@@ -159,5 +159,5 @@ test('the Requests tab shows each status and counts the open requests', async ()
 
   expect(await screen.findByText('Declined')).toBeOnTheScreen();
   expect(screen.getByText('Pending')).toBeOnTheScreen();
-  expect(await findButton(/14:00.*Accepted/)).toBeOnTheScreen();
+  expect(await findButton('Accepted')).toHaveTextContent(/14:00.*Accepted/);
 });

@@ -46,7 +46,9 @@ test('the success screen leads to the new booking in My appointments', async () 
 
   await pressButton(user, 'View my appointments');
 
-  expect(await findButton(/10:00.*Dr. Arta Krasniqi/)).toBeOnTheScreen();
+  expect(await findButton('Confirmed')).toHaveTextContent(
+    /10:00.*Dr. Arta Krasniqi/,
+  );
 });
 
 test('the phone is prefilled with the last one used', async () => {

@@ -36,7 +36,9 @@ test('a sent request shows as pending in My appointments', async () => {
 
   await pressButton(user, 'Send request');
 
-  expect(await findButton(/Morning.*Toothache.*Pending/)).toBeOnTheScreen();
+  expect(await findButton('Pending')).toHaveTextContent(
+    /Morning.*Toothache.*Pending/,
+  );
   expect(fakeApi.state.requests).toMatchObject([
     {partOfDay: 'morning', contactPhone: '049 123 456'},
   ]);

@@ -20,7 +20,7 @@ const passwordHash = hashSync(
   createHmac('sha256', 'vizita password')
     .update(testPassword)
     .digest('base64')
-    .replace(/=$/, ''),
+    .replace('=', ''),
   4,
 );
 const contactPhone = '+38349000123';

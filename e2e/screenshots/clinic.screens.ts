@@ -1,3 +1,5 @@
+import type {Page} from '@playwright/test';
+import type {TFunction} from 'i18next';
 import type {Factory} from '../../dev/data/Factory';
 import {callApi, captureScreen, expect, test} from '../harness';
 import {openTeam} from '../steps/openTeam';
@@ -7,6 +9,11 @@ const createClinic = (factory: Factory) =>
     {kind: 'clinic', name: 'Poliklinika Dardania'},
     {displayName: 'Mimoza Berisha'},
   );
+
+async function openInvitations(page: Page, t: TFunction) {
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await page.getByRole('button', {name: t('clinic.invitations.title')}).click();
+}
 
 test('team', async ({app, page, factory, t}) => {
   const {provider: clinic, owner} = await createClinic(factory);
@@ -28,13 +35,12 @@ test('team', async ({app, page, factory, t}) => {
   });
   await app.launch({actor: owner});
   await openTeam(page, t);
-  await expect(page.getByText('Dr. Arbër Kelmendi')).toBeVisible();
+  await expect(page.getByText('Faton Shala')).toBeVisible();
   await captureScreen(page, 'team');
 
-  await page
-    .getByRole('button', {name: t('clinic.managers.invite')})
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'team-managers');
+  await app.setDeviceState({isOnline: false});
+  await captureScreen(page, 'team-offline');
+  await app.setDeviceState({isOnline: true});
 
   await page.getByRole('button', {name: 'Dr. Shqipe'}).click();
   await captureScreen(page, 'team-professional');
@@ -74,6 +80,30 @@ test('a new team', async ({app, page, factory, t}) => {
   await captureScreen(page, 'team-invite-confirm');
 });
 
+test('a team that fails to load', async ({app, page, factory, t}) => {
+  await app.failRequests('GET /clinics/*/team');
+  await app.launch({actor: (await createClinic(factory)).owner});
+  await openTeam(page, t);
+  await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'team-error');
+});
+
+test('the offer of an imported listing', async ({app, page, factory, t}) => {
+  const user = await factory.createPatient();
+  const listing = await factory.createProvider({name: 'Dr. Agron Limani'});
+  await factory.insertRow('invitations', {
+    kind: 'ownership',
+    provider_id: listing.id,
+    email: user.email,
+  });
+  await app.launch({actor: user});
+  await openInvitations(page, t);
+  await expect(
+    page.getByText(t('clinic.invitations.listing.termsTitle')),
+  ).toBeVisible();
+  await captureScreen(page, 'invitations-listing');
+});
+
 test('invitations', async ({app, page, factory, t}) => {
   const clinic = await createClinic(factory);
   const {provider, owner} = await factory.createOwnedProvider();
@@ -82,8 +112,7 @@ test('invitations', async ({app, page, factory, t}) => {
     body: {kind: 'link', providerId: provider.id},
   });
   await app.launch({actor: owner});
-  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
-  await page.getByRole('button', {name: t('clinic.invitations.title')}).click();
+  await openInvitations(page, t);
   await expect(
     page.getByText(t('clinic.invitations.link.termsTitle')),
   ).toBeVisible();

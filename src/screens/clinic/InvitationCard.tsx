@@ -7,7 +7,7 @@ import {
   ButtonRow,
   Card,
   ErrorNotice,
-  IconText,
+  Icon,
   Notice,
   ProviderRow,
   showToast,
@@ -65,13 +65,12 @@ export function InvitationCard({invitation}: {invitation: Invitation}) {
           {t(`clinic.invitations.${variant}.termsTitle`)}
         </Text>
         {(['appointments', 'editing', 'privacy'] as const).map(term => (
-          <IconText
-            key={term}
-            icon={termIcons[term]}
-            color="text"
-            iconColor="link">
-            {t(`clinic.invitations.${variant}.${term}`)}
-          </IconText>
+          <View key={term} style={styles.term}>
+            <Icon name={termIcons[term]} />
+            <Text variant="small" style={styles.termText}>
+              {t(`clinic.invitations.${variant}.${term}`)}
+            </Text>
+          </View>
         ))}
       </View>
       <AnswerButtons id={invitation.id} variant={variant} />
@@ -132,8 +131,10 @@ function AnswerButtons({id, variant}: {id: string; variant: Variant}) {
 
 const useStyles = createStyles(({colors}) => ({
   sender: {paddingVertical: 0},
+  term: {flexDirection: 'row', gap: spacing.gap},
+  termText: {flex: 1},
   terms: {
-    gap: spacing.small,
+    gap: spacing.gap,
     padding: spacing.gap,
     borderRadius: radii.control,
     backgroundColor: colors.background,

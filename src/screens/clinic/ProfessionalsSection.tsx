@@ -62,14 +62,15 @@ function ProfessionalRow({provider, reviewState, hasOwner}: TeamProfessional) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatSpecialties} = useCatalog();
+  const specialties = formatSpecialties(provider.specialtyIds);
+  const status = joinDetails(
+    !hasOwner && t('clinic.team.noAccount'),
+    reviewState !== 'published' && t(`common.reviewStates.${reviewState}`),
+  );
   return (
     <ProviderRow
       provider={provider}
-      description={joinDetails(
-        formatSpecialties(provider.specialtyIds),
-        !hasOwner && t('clinic.team.noAccount'),
-        reviewState !== 'published' && t(`common.reviewStates.${reviewState}`),
-      )}
+      description={status ? `${specialties}\n${status}` : specialties}
       onPress={() =>
         navigation.navigate('ClinicProfessional', {providerId: provider.id})
       }

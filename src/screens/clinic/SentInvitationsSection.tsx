@@ -38,8 +38,8 @@ function SentInvitationRow({id, kind, email, provider}: Invitation) {
       <ListRow
         icon="email-fast-outline"
         tone="warning"
-        title={name}
-        description={t(`clinic.team.invitationKinds.${kind}`, {
+        description={name}
+        title={t(`clinic.team.invitationKinds.${kind}`, {
           name: provider?.name ?? '',
         })}
         trailing={

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect} from 'react';
 import {api} from '../../api';
@@ -7,6 +8,7 @@ import {useActiveMembership} from '../../store/hooks';
 /** Queries the team of the active clinic, and returns to the tabs when the user stops managing it. */
 export function useClinicTeam() {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const membership = useActiveMembership();
   const clinicId =
     membership?.role === 'clinicManager' ? membership.providerId : undefined;
@@ -15,10 +17,10 @@ export function useClinicTeam() {
   );
 
   useEffect(() => {
-    if (!clinicId && navigation.isFocused()) {
+    if (!clinicId && isFocused) {
       navigation.popTo('Tabs');
     }
-  }, [clinicId, navigation]);
+  }, [clinicId, isFocused, navigation]);
 
   return {clinicId, query};
 }

@@ -13,7 +13,7 @@ export const clinic = {
     invitationKinds: {
       link: 'Invited to join',
       manager: 'Invited as a manager',
-      ownership: 'Invited to take over {{name}}',
+      ownership: 'Handover of {{name}}',
     },
   },
   revoke: {

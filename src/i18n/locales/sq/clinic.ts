@@ -16,7 +16,7 @@ export const clinic: Translation<typeof english> = {
     invitationKinds: {
       link: 'Ftesë për t’u bashkuar',
       manager: 'Ftesë për menaxher',
-      ownership: 'Ftesë për ta marrë profilin {{name}}',
+      ownership: 'Dorëzimi i profilit {{name}}',
     },
   },
   revoke: {

@@ -11,7 +11,7 @@ export const notifications: Translation<typeof english> = {
   emptyHint:
     'Këtu shfaqen konfirmimet, ndryshimet dhe përkujtuesit për terminet tuaja.',
   deletedPatient: 'Llogari e fshirë',
-  previousStart: 'Ishte {{time}}',
+  previousStart: 'Më parë: {{time}}',
   types: {
     bookingConfirmed: 'Termini u konfirmua',
     bookingReceived: 'Rezervim i ri',

@@ -99,7 +99,7 @@ test('the offer of an imported listing', async ({app, page, factory, t}) => {
   await app.launch({actor: user});
   await openInvitations(page, t);
   await expect(
-    page.getByText(t('clinic.invitations.listing.termsTitle')),
+    page.getByText(t('clinic.invitations.listing.summary')),
   ).toBeVisible();
   await captureScreen(page, 'invitations-listing');
 });
@@ -125,4 +125,17 @@ test('invitations', async ({app, page, factory, t}) => {
     page.getByText(t('clinic.invitations.emptyTitle')),
   ).toBeVisible();
   await captureScreen(page, 'invitations-empty');
+});
+
+test('the clinic of a linked professional', async ({app, page, factory, t}) => {
+  const {provider: clinic} = await createClinic(factory);
+  await app.launch({
+    actor: (await factory.createOwnedProvider({clinic})).owner,
+  });
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await page.getByRole('button', {name: t('account.menu.listingHint')}).click();
+  await page
+    .getByRole('button', {name: t('clinic.link.leave')})
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'clinic-link');
 });

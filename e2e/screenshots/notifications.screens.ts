@@ -88,3 +88,18 @@ test('notifications that fail to load', async ({app, page, factory, t}) => {
   await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
   await captureScreen(page, 'notifications-error');
 });
+
+test('reminders without permission', async ({app, page, factory, t}) => {
+  await app.launch({
+    actor: await factory.createPatient(),
+    notificationPermission: 'denied',
+  });
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await page
+    .getByRole('button', {name: t('account.menu.settingsHint')})
+    .click();
+  await expect(
+    page.getByText(t('notifications.permission.denied.title')),
+  ).toBeVisible();
+  await captureScreen(page, 'reminders-denied');
+});

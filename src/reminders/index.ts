@@ -1,3 +1,2 @@
 export {ReminderPermissionCard} from './ReminderPermissionCard';
-export {useNotificationPermission} from './useNotificationPermission';
 export {useReminderSync, useReminderTaps} from './useReminders';

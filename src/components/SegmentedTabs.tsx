@@ -33,6 +33,9 @@ export function SegmentedTabs<Value extends string>({
             <View style={[styles.segment, selected && styles.selected]}>
               <Text
                 centered
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
                 variant="small"
                 weight="medium"
                 color={selected ? 'onPrimary' : 'secondary'}>

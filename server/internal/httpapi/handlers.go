@@ -20,8 +20,6 @@ import (
 
 // Handlers implements StrictServerInterface on the domain services.
 type Handlers struct {
-	StrictServerInterface
-
 	Pool           *pgxpool.Pool
 	Catalog        *catalog.Catalog
 	PrivacyContact string

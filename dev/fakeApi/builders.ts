@@ -89,6 +89,7 @@ export function toProviderSummary(provider: Provider): ProviderSummary {
     languages,
     description,
     clinicId,
+    clinicName,
     updatedAt,
     slotMinutes,
     services,

@@ -1,4 +1,10 @@
-import {captureScreen, expect, test, testLogins, waitUntilSearchable} from '../harness';
+import {
+  captureScreen,
+  expect,
+  test,
+  testLogins,
+  waitUntilSearchable,
+} from '../harness';
 import {openProfile} from '../steps/openProfile';
 
 test('a professional', async ({app, page, t}) => {
@@ -37,7 +43,9 @@ test('a long name with an approximate pin', async ({app, page, factory, t}) => {
   await expect(page.getByText(t('profile.noHours'))).toBeAttached();
   await captureScreen(page, 'profile-long-name');
 
-  await page.getByRole('button', {name: t('common.actions.directions')}).click();
+  await page
+    .getByRole('button', {name: t('common.actions.directions')})
+    .click();
   await captureScreen(page, 'profile-approximate-pin');
 });
 
@@ -59,7 +67,9 @@ test('a profile while loading and after an error', async ({app, page, t}) => {
 });
 
 test('reporting a listing', async ({app, page, factory, t}) => {
-  await app.launch({actor: await factory.getActor(testLogins.patient.email, 'patient')});
+  await app.launch({
+    actor: await factory.getActor(testLogins.patient.email, 'patient'),
+  });
   await openProfile(page, 'Dr. Arta Krasniqi');
   await page.getByRole('button', {name: t('profile.report.title')}).click();
   await captureScreen(page, 'profile-report');
@@ -72,7 +82,9 @@ test('saved doctors', async ({app, page, t}) => {
 
   await page.getByRole('button', {name: t('search.saved.findDoctor')}).click();
   await openProfile(page, 'Dr. Arta Krasniqi');
-  await page.getByRole('button', {name: t('profile.save'), exact: true}).click();
+  await page
+    .getByRole('button', {name: t('profile.save'), exact: true})
+    .click();
   await page.getByRole('button', {name: t('common.actions.back')}).click();
   await page.getByRole('button', {name: t('search.saved.title')}).click();
   await captureScreen(page, 'saved');

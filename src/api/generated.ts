@@ -1130,6 +1130,8 @@ export type Provider = {
   bookingsEnabled: boolean;
   status: ProviderStatus;
   clinicId?: string;
+  /** The clinic whose managers see new appointments, also while it is not published. */
+  clinicName?: string;
   updatedAt: string;
   slotMinutes: number;
   services: Service[];

@@ -74,7 +74,7 @@ export function Dialog({
             </View>
             {children}
             <ErrorNotice error={error} />
-            <ButtonRow>
+            <ButtonRow equal>
               <Button
                 variant="outlined"
                 label={cancelLabel ?? t('common.actions.cancel')}

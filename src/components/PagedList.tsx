@@ -5,6 +5,7 @@ import {spacing} from '../theme';
 import {ErrorState} from './EmptyState';
 import {ErrorNotice} from './Notice';
 import {StaleNotice, type QueryState} from './QueryContent';
+import {useContentInset} from './Screen';
 import {CardListSkeleton} from './Skeleton';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -51,6 +52,7 @@ export function PagedList<Item extends {id: string}>({
   ...listProps
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useContentInset() + spacing.gap;
   const hasContent = query.currentData !== undefined;
 
   function loadNextPage() {
@@ -95,7 +97,7 @@ export function PagedList<Item extends {id: string}>({
       onEndReachedThreshold={0.5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, {paddingBottom}]}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -120,7 +122,7 @@ function Separator() {
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.margin, paddingVertical: spacing.gap},
+  content: {paddingHorizontal: spacing.margin, paddingTop: spacing.gap},
   // The empty last child turns the gap into a margin only when the header has content.
   header: {gap: spacing.gap},
   separator: {height: spacing.gap},

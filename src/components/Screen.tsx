@@ -1,10 +1,15 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode, type Ref} from 'react';
+import {createContext, useContext, type ReactNode, type Ref} from 'react';
 import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../theme';
 import {useRefreshControl} from './useRefreshControl';
+
+const ContentInsetContext = createContext(0);
+
+/** The bottom padding that lets scrolling content pass under the home bar and still end clear of it. */
+export const useContentInset = () => useContext(ContentInsetContext);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -26,9 +31,9 @@ export function Screen({header, footer, children}: ScreenProps) {
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}>
       {header}
-      <View style={[styles.body, !footer && {paddingBottom: bottomInset}]}>
-        {children}
-      </View>
+      <ContentInsetContext value={footer ? 0 : bottomInset}>
+        <View style={styles.body}>{children}</View>
+      </ContentInsetContext>
       {footer ? (
         <View
           style={[styles.footer, {paddingBottom: bottomInset + spacing.gap}]}>
@@ -52,14 +57,18 @@ export function ScrollContent({
   ...props
 }: ScrollContentProps) {
   const styles = useStyles();
+  const paddingBottom = useContentInset() + spacing.margin;
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       {...props}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        {paddingBottom},
+        contentContainerStyle,
+      ]}
     />
   );
 }
@@ -71,7 +80,6 @@ const useStyles = createStyles(({colors}) => ({
     gap: spacing.gap,
     paddingHorizontal: spacing.margin,
     paddingTop: spacing.gap,
-    paddingBottom: spacing.margin,
   },
   footer: {
     gap: spacing.small,

@@ -79,7 +79,7 @@ export function IdentityCard({provider}: {provider: Provider | ProviderCard}) {
           {profile && <OpenStatus provider={profile} />}
         </View>
       </View>
-      <ButtonRow>
+      <ButtonRow equal>
         <Button
           compact
           variant="tonal"

@@ -139,7 +139,7 @@ test('the card asks for permission and then disappears', async () => {
   const {user, controls} = await renderCard();
 
   await user.press(
-    await screen.findByRole('button', {name: 'Turn on reminders'}),
+    await screen.findByRole('button', {name: 'Allow notifications'}),
   );
 
   expect(controls.getState().notificationPermission).toBe('granted');

@@ -38,7 +38,7 @@ export const notifications = {
     undetermined: {
       title: 'Don’t miss your appointment',
       description: 'Get a reminder 24 hours and 3 hours before.',
-      action: 'Turn on reminders',
+      action: 'Allow notifications',
     },
     denied: {
       title: 'Notifications are off',

@@ -41,7 +41,7 @@ export const notifications: Translation<typeof english> = {
     undetermined: {
       title: 'Mos e harroni terminin',
       description: 'Merrni përkujtues 24 orë dhe 3 orë përpara.',
-      action: 'Aktivizo përkujtuesit',
+      action: 'Lejo njoftimet',
     },
     denied: {
       title: 'Njoftimet janë të fikura',

@@ -76,8 +76,11 @@ func (s *Service) withdrawProviders(ctx context.Context, tx pgx.Tx, userID uuid.
 			photoIDs = append(photoIDs, *photoID)
 		}
 	}
-	if _, err := tx.Exec(ctx, `UPDATE providers SET clinic_id = NULL WHERE clinic_id = ANY ($1)`, providerIDs); err != nil {
-		return nil, fmt.Errorf("unlink professionals of hidden clinics: %w", err)
+	batch := &pgx.Batch{}
+	batch.Queue(`UPDATE providers SET clinic_id = NULL WHERE clinic_id = ANY ($1)`, providerIDs)
+	batch.Queue(`DELETE FROM blocked_dates WHERE provider_id = ANY ($1)`, providerIDs)
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, fmt.Errorf("remove links and time off of hidden providers: %w", err)
 	}
 	return photoIDs, nil
 }

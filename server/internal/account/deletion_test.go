@@ -89,6 +89,19 @@ func TestDeletionHidesTheOwnedProfileAndNotifiesItsPatients(t *testing.T) {
 	assert.Equal(t, []string{"bookingCancelled"}, h.listNotificationTypes(patient))
 }
 
+func TestDeletionErasesTheReasonsOfTimeOff(t *testing.T) {
+	h := newHarness(t)
+	owner := h.CreateStaff(h.CreateProvider(fixture.Provider{}), fixture.User{})
+	h.Exec(`
+		INSERT INTO blocked_dates (provider_id, from_date, to_date, reason)
+		VALUES ($1, '2027-02-01', '2027-02-05', 'Surgery')`,
+		owner.ProviderID)
+
+	h.deleteAccount(owner)
+
+	assert.Zero(t, h.countRows("blocked_dates WHERE reason IS NOT NULL"))
+}
+
 func TestDeletionRemovesPhotoFiles(t *testing.T) {
 	h := newHarness(t)
 	owner, photoID := h.CreateStaff(h.CreateProvider(fixture.Provider{}), fixture.User{}), uuid.New()

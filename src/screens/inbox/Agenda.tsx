@@ -29,7 +29,7 @@ interface AgendaProps {
 /** One day's appointments, time off and free gaps in time order. */
 export function Agenda({header, calendars, providerId}: AgendaProps) {
   const {t} = useTranslation();
-  const {formatFullDate} = useFormat();
+  const {formatDay} = useFormat();
   const navigation = useAppNavigation();
   // Until a day is picked, the agenda follows the clock past midnight.
   const today = toLocalDate(useNow());
@@ -88,7 +88,7 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
         onSelect={setPickedDate}
       />
       <View style={styles.heading}>
-        <SectionTitle style={styles.title}>{formatFullDate(date)}</SectionTitle>
+        <SectionTitle style={styles.title}>{formatDay(date)}</SectionTitle>
         {stripStart !== today && (
           <Button
             compact

@@ -57,6 +57,7 @@ func encodeProfile(profile provider.Profile) Provider {
 		OpensAt:         profile.Opening.OpensAt,
 		NextSlotStart:   profile.NextSlotStart,
 		Clinic:          mapPointer(profile.Clinic, encodeProviderSummary),
+		ClinicName:      profile.ClinicName,
 		Professionals:   mapSlice(profile.Professionals, encodeProviderSummary),
 	}
 	if profile.Clinic != nil {

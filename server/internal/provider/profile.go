@@ -40,6 +40,8 @@ type Profile struct {
 	Opening       schedule.OpeningState
 	NextSlotStart *time.Time
 	Clinic        *summary.Provider
+	// ClinicName stays public while Clinic is not, because its managers see the patient's appointment.
+	ClinicName *string
 	// Professionals holds the published professionals of a clinic.
 	Professionals []summary.Provider
 }
@@ -106,7 +108,7 @@ func loadProfile(
 	if profile.Kind == KindClinic {
 		profile.Professionals = links
 	} else if len(links) > 0 {
-		profile.Clinic = &links[0]
+		profile.Clinic, profile.ClinicName = &links[0], &links[0].Name
 	}
 	return profile, nil
 }

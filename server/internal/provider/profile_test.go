@@ -49,6 +49,14 @@ func TestProfessionalProfileShowsItsClinic(t *testing.T) {
 	assert.Equal(t, "Klinika Dardania", p.getProfile().Clinic.Name)
 }
 
+func TestProfileNamesAnUnpublishedClinicThatSeesItsAppointments(t *testing.T) {
+	p := newPractice(t, fixture.Provider{})
+	clinicID := p.CreateProvider(fixture.Provider{Kind: "clinic", Name: "Klinika Dardania", Status: "pending"})
+	p.Exec(`UPDATE providers SET clinic_id = $1 WHERE id = $2`, clinicID, p.id)
+
+	assert.Equal(t, new("Klinika Dardania"), p.getProfile().ClinicName)
+}
+
 func TestOnlyTheOwnerSeesALinkToAHiddenClinic(t *testing.T) {
 	p := newPractice(t, fixture.Provider{})
 	clinicID := p.CreateProvider(fixture.Provider{Kind: "clinic", Status: "hidden"})

@@ -16,7 +16,7 @@ async function openEditor(listing: Listing, step?: FormStep) {
   /** Resolves to the body of the update. */
   async function saveChanges() {
     await pressButton('Save changes');
-    await screen.findByRole('heading', {name: 'My listing'});
+    await screen.findByRole('heading', {name: 'Public profile'});
     return fakeApi.listRequests('PUT /providers/:id')[0]?.body;
   }
   return {fakeApi, saveChanges};

@@ -1,6 +1,6 @@
 export const listing = {
-  title: 'My listing',
-  managedTitle: 'Professional’s listing',
+  title: 'Public profile',
+  managedTitle: 'Professional’s profile',
   edit: 'Edit profile',
   preview: {
     open: 'Preview',

@@ -2,7 +2,7 @@ import type {Translation} from '../../types';
 import type {listing as english} from '../en/listing';
 
 export const listing: Translation<typeof english> = {
-  title: 'Profili im publik',
+  title: 'Profili publik',
   managedTitle: 'Profili i profesionistit',
   edit: 'Ndrysho',
   preview: {

@@ -13,18 +13,18 @@ import {useAppointmentNames, type Appointment} from './useAppointmentNames';
 const isFuture = (instant: string | undefined) =>
   instant !== undefined && Date.parse(instant) > Date.now();
 
-function ActionRow({
-  appointment,
-  children,
-}: {
+interface ActionRowProps {
   appointment: Appointment;
+  equal?: boolean;
   children: ReactNode;
-}) {
+}
+
+function ActionRow({appointment, equal, children}: ActionRowProps) {
   return (
     <View style={styles.row}>
       <CallButton appointment={appointment} />
       <View style={styles.buttons}>
-        <ButtonRow>{children}</ButtonRow>
+        <ButtonRow equal={equal}>{children}</ButtonRow>
       </View>
     </View>
   );
@@ -55,7 +55,7 @@ export function RequestActions({
 
   if (request.status === 'pending') {
     return (
-      <ActionRow appointment={request}>
+      <ActionRow equal appointment={request}>
         <Button
           {...getButtonProps(t('inbox.actions.decline'))}
           variant="outlined"

@@ -29,7 +29,7 @@ export const map = {
     useLocation: 'Use my current location',
     location: {
       denied:
-        'Vizita may not use your location. Allow it in Settings, or paste coordinates.',
+        'Vizita isn’t allowed to use your location. Allow it in Settings, or paste coordinates.',
       timeout:
         'Your location wasn’t found. Try again near a window, or paste coordinates.',
       imprecise:

@@ -18,7 +18,7 @@ export const auth: Translation<typeof english> = {
     name: 'Ky email nuk ka ende llogari. Shënoni emrin për ta krijuar.',
   },
   email: 'Emaili',
-  emailPlaceholder: 'emri@shembull.com',
+  emailPlaceholder: 'emri@example.com',
   password: 'Fjalëkalimi',
   newPassword: 'Fjalëkalimi i ri',
   passwordHint: 'Së paku 8 karaktere.',

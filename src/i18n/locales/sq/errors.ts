@@ -23,8 +23,8 @@ export const errors: Translation<typeof english> = {
     idempotency_key_reused:
       'Tentimi i mëparshëm u pranua. Kontrolloni terminet tuaja.',
     slot_not_offered: 'Ky termin nuk ofrohet më. Zgjidhni një tjetër.',
-    bookings_disabled: 'Rezervimi online është i mbyllur këtu. Telefononi.',
-    requests_disabled: 'Kërkesat janë të mbyllura këtu. Telefononi.',
+    bookings_disabled: 'Rezervimi online është i ndalur këtu. Telefononi.',
+    requests_disabled: 'Këtu nuk pranohen kërkesa. Telefononi.',
     booking_limit_reached:
       'Tashmë keni 10 termine të ardhshme. Anuloni njërin për të rezervuar tjetër.',
     request_limit_reached:

@@ -2,12 +2,12 @@ import type {Translation} from '../../types';
 import type {map as english} from '../en/map';
 
 export const map: Translation<typeof english> = {
-  title: 'Vendndodhja',
+  title: 'Lokacioni',
   zoomIn: 'Zmadho',
   zoomOut: 'Zvogëlo',
   scale: 'Shkalla e hartës: {{distance}}',
   attribution: '© OpenStreetMap, GeoNames',
-  userPosition: 'Vendndodhja juaj',
+  userPosition: 'Lokacioni juaj',
   openMap: 'Hap hartën',
   cluster_one: '{{count}} rezultat, zmadho',
   cluster_other: '{{count}} rezultate, zmadho',
@@ -18,25 +18,25 @@ export const map: Translation<typeof english> = {
     pin: 'Pika e ordinancës suaj',
     emptyTitle: 'Vendosni pikën në hartë',
     emptyMessage:
-      'Pacientët udhëzohen deri te kjo pikë. Përdorni vendndodhjen, ngjitni koordinatat ose prekni hartën.',
+      'Pacientët udhëzohen deri te kjo pikë. Përdorni lokacionin, ngjitni koordinatat ose prekni hartën.',
     townTitle: 'Kjo është vetëm pikënisje',
     townMessage:
-      'Pika tregon qendrën e zonës, jo hyrjen tuaj. Përdorni vendndodhjen kur jeni në ordinancë ose ngjitni koordinatat e saj.',
+      'Pika tregon qendrën e zonës, jo hyrjen tuaj. Përdorni lokacionin kur jeni në ordinancë ose ngjitni koordinatat e saj.',
     mapTitle: 'Kjo pikë është e përafërt',
     mapMessage:
-      'Harta nuk i ka rrugët e qytetit. Për pikë të saktë, përdorni vendndodhjen kur jeni në ordinancë ose ngjitni koordinatat e saj.',
+      'Harta nuk i ka rrugët e qytetit. Për pikë të saktë, përdorni lokacionin kur jeni në ordinancë ose ngjitni koordinatat e saj.',
     streetTitle: 'Pika është në rrugën tuaj',
     streetMessage: 'Tërhiqeni deri te hyrja.',
     exactTitle: 'Pikë e saktë',
     undo: 'Zhbëj',
-    useLocation: 'Përdor vendndodhjen time',
+    useLocation: 'Përdor lokacionin tim',
     location: {
       denied:
-        'Vizita nuk ka leje për vendndodhjen. Lejojeni te cilësimet ose ngjitni koordinatat.',
+        'Vizita nuk ka leje për lokacionin. Lejojeni te cilësimet ose ngjitni koordinatat.',
       timeout:
-        'Vendndodhja nuk u gjet. Provoni sërish afër dritares ose ngjitni koordinatat.',
+        'Lokacioni nuk u gjet. Provoni sërish afër dritares ose ngjitni koordinatat.',
       imprecise:
-        'Vendndodhja nuk është mjaft e saktë. Lejoni vendndodhjen e saktë te cilësimet ose provoni sërish jashtë.',
+        'Lokacioni nuk është mjaft i saktë. Lejoni lokacionin e saktë te cilësimet ose provoni sërish jashtë.',
     },
     outsideKosovo: 'Ky vend është jashtë Kosovës.',
     pasteLabel: 'Koordinatat ose linku i hartës',

@@ -7,14 +7,12 @@ import {
   DiscardGuard,
   FormTextField,
   Header,
-  Notice,
   Screen,
   ScrollContent,
   SectionTitle,
   showToast,
   SubmitButton,
 } from '../../components';
-import {useNow} from '../../hooks/useNow';
 import {useProvider} from '../../hooks/useProvider';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {useAppNavigation} from '../../navigation/stack';
@@ -26,13 +24,11 @@ import {BookingSummary} from './BookingSummary';
 import {ClinicNotice} from './ClinicNotice';
 import {ContactFields} from './ContactFields';
 import {getDefaultContact, toApiFields} from './contactForm';
+import {LateSlotNotice} from './LateSlotNotice';
 import {LoadingScreen} from './LoadingScreen';
 import type {BookingRoutes} from './routes';
 import {isSlotGone} from './SlotsContent';
 import {useIdempotencyKey} from './useIdempotencyKey';
-
-// Only for the warning: the server decides, and a booking carries its own deadline.
-const cancellationNoticeMs = 2 * 60 * 60 * 1000;
 
 type Params = BookingRoutes['ConfirmBooking'];
 
@@ -107,8 +103,6 @@ function ConfirmationForm({
   const {t} = useTranslation();
   const {form, submit, error, isLoading} = useBookingForm(params);
   const service = provider.services.find(({id}) => id === params.serviceId);
-  const isTooLateToCancel =
-    Date.parse(params.slot.start) - useNow() < cancellationNoticeMs;
 
   return (
     <Screen
@@ -130,12 +124,7 @@ function ConfirmationForm({
             priceEur: service?.priceEur,
           }}
         />
-        {isTooLateToCancel && (
-          <Notice
-            tone="warning"
-            message={t('booking.confirm.notCancellable')}
-          />
-        )}
+        <LateSlotNotice slot={params.slot} />
         <ClinicNotice provider={provider} />
         <FormProvider {...form}>
           <Card>

@@ -3,6 +3,7 @@ import type {ProviderSummary} from '../../api';
 import {Button, EmptyState} from '../../components';
 import {useLinks} from '../../hooks/useLinks';
 import {useOpenAsPatient} from '../../navigation/useOpenAsPatient';
+import {formatPhone} from '../../utils/text';
 
 interface ContactOptionsProps {
   provider: Pick<ProviderSummary, 'id' | 'phone' | 'requestsEnabled'>;
@@ -23,7 +24,7 @@ export function ContactOptions({provider, title, hint}: ContactOptionsProps) {
         title={title}
         hint={hint}
         action={{
-          label: t('common.actions.call'),
+          label: t('booking.slots.call', {phone: formatPhone(provider.phone)}),
           onPress: () => dial(provider.phone),
         }}
       />

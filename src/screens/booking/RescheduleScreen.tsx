@@ -12,6 +12,7 @@ import {useFormat} from '../../i18n/format';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {useAppNavigation} from '../../navigation/stack';
 import type {ScreenProps} from '../../navigation/types';
+import {LateSlotNotice} from './LateSlotNotice';
 import {LoadingScreen} from './LoadingScreen';
 import {SlotFooter} from './SlotFooter';
 import {SlotPickerSkeleton, useSlotSelection} from './SlotPicker';
@@ -77,13 +78,16 @@ function RescheduleSlots({booking}: {booking: Booking}) {
       header={<Header title={t('booking.reschedule.title')} />}
       footer={
         hasSlots(query) && (
-          <SlotFooter
-            slot={selection.slot}
-            label={t('booking.reschedule.submit')}
-            loading={isLoading}
-            error={isSlotGone(error) ? undefined : error}
-            onSubmit={moveBooking}
-          />
+          <>
+            {selection.slot && <LateSlotNotice slot={selection.slot} />}
+            <SlotFooter
+              slot={selection.slot}
+              label={t('booking.reschedule.submit')}
+              loading={isLoading}
+              error={isSlotGone(error) ? undefined : error}
+              onSubmit={moveBooking}
+            />
+          </>
         )
       }>
       <ScrollContent onRefresh={query.refetch}>

@@ -93,7 +93,7 @@ test('a closed day leads to the first free slot', async () => {
 test('a calendar without slots offers a call', async () => {
   const {user, controls} = await renderPicker(buildProvider({weeklyHours: []}));
 
-  await pressButton(user, 'Call');
+  await pressButton(user, 'Call 044 123 456');
 
   expect(screen.getByText('No free times in these 14 days')).toBeOnTheScreen();
   expect(controls.getState().openedUrls).toEqual(['tel:+38344123456']);

@@ -2,7 +2,7 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {partOfDaySchema} from '../../api/schemas.generated';
-import {DateTimeField, Field, SegmentedTabs} from '../../components';
+import {Chip, ChipGroup, DateTimeField, Field} from '../../components';
 import {useFieldErrorMessage} from '../../i18n/useErrorMessage';
 import {spacing} from '../../theme';
 import {getToday} from '../../utils/time';
@@ -54,15 +54,19 @@ export function PreferredTimeFields({
         </View>
       </View>
       <Field label={t('request.partOfDay')}>
-        <SegmentedTabs
-          isChoice
-          options={partOfDaySchema.options.map(value => ({
-            value,
-            label: t(`request.partsOfDay.${value}`),
-          }))}
-          value={partOfDay.value}
-          onChange={partOfDay.onChange}
-        />
+        <View role="radiogroup" aria-label={t('request.partOfDay')}>
+          <ChipGroup>
+            {partOfDaySchema.options.map(value => (
+              <Chip
+                key={value}
+                role="radio"
+                label={t(`request.partsOfDay.${value}`)}
+                selected={value === partOfDay.value}
+                onPress={() => partOfDay.onChange(value)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
       </Field>
     </>
   );
@@ -70,5 +74,5 @@ export function PreferredTimeFields({
 
 const styles = StyleSheet.create({
   dates: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap},
-  date: {flexGrow: 1, flexBasis: 150},
+  date: {flexGrow: 1, minWidth: '45%'},
 });

@@ -23,6 +23,7 @@ export const booking = {
     noneTitle: 'No free times in these 14 days',
     noneHint:
       'Times open up when someone cancels, and a new day is added daily.',
+    call: 'Call {{phone}}',
     disabledTitle: 'Online booking is turned off',
     disabledHint: 'You can still get in touch to arrange a visit.',
   },

@@ -26,6 +26,7 @@ export const booking: Translation<typeof english> = {
     noneTitle: 'S’ka termine të lira në këto 14 ditë',
     noneHint:
       'Terminet lirohen kur dikush anulon, dhe çdo ditë shtohet një ditë e re.',
+    call: 'Telefono {{phone}}',
     disabledTitle: 'Rezervimi online është i ndalur',
     disabledHint: 'Mund të kontaktoni për ta caktuar vizitën.',
   },

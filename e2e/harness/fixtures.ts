@@ -45,7 +45,18 @@ export const test = base.extend<HarnessOptions & Fixtures>({
 
   // Playwright requires a destructuring pattern, even with no dependency.
   factory: ({}, provide) =>
-    withClient(settings.databaseUrl, client => provide(new Factory(client))),
+    withClient(settings.databaseUrl, async client => {
+      const factory = new Factory(client);
+      const {startedAt} = await factory.queryRow<{startedAt: Date}>(
+        'SELECT now() AS "startedAt"',
+      );
+      await provide(factory);
+      // Later tests search the seeded directory alone.
+      await factory.query(
+        "UPDATE providers SET status = 'hidden' WHERE created_at >= $1",
+        [startedAt],
+      );
+    }),
 
   async t({language}, provide) {
     const translate = await createInstance().init({

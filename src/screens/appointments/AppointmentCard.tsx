@@ -1,4 +1,4 @@
-import {Children, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {ProviderSummary} from '../../api';
 import {
@@ -60,19 +60,6 @@ export function AppointmentCard({
   );
 }
 
-/** The buttons of a card, on one row where they fit. */
-export function CardActions({children}: {children: ReactNode}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.actions}>
-      {Children.map(
-        children,
-        child => child && <View style={styles.action}>{child}</View>,
-      )}
-    </View>
-  );
-}
-
 const useStyles = createStyles(({colors}) => ({
   summary: {flexDirection: 'row', gap: spacing.gap},
   leading: {minWidth: 46, alignItems: 'center', gap: 6},
@@ -83,7 +70,5 @@ const useStyles = createStyles(({colors}) => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
-  action: {flexGrow: 1},
   badge: {marginTop: spacing.tiny},
 }));

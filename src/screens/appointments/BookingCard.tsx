@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../api';
+import {ButtonRow} from '../../components';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useFormat} from '../../i18n/format';
 import {useAppNavigation} from '../../navigation/stack';
@@ -11,7 +12,7 @@ import {
   DirectionsButton,
   RescheduleButton,
 } from './ActionButtons';
-import {AppointmentCard, CardActions} from './AppointmentCard';
+import {AppointmentCard} from './AppointmentCard';
 import {CancelBookingButton} from './CancelButtons';
 import {CancellationDeadline} from './CancellationDeadline';
 import {EarlierSlotOffer} from './EarlierSlot';
@@ -51,13 +52,13 @@ export function BookingCard({booking, isNext}: BookingCardProps) {
       <EarlierSlotOffer booking={booking} />
       {isNext && (
         <>
-          <CardActions>
+          <ButtonRow>
             <DirectionsButton provider={provider} />
             {provider.bookingsEnabled && (
               <RescheduleButton compact variant="tonal" booking={booking} />
             )}
             <CancelBookingButton compact booking={booking} />
-          </CardActions>
+          </ButtonRow>
           <CancellationDeadline cancellableUntil={booking.cancellableUntil} />
         </>
       )}

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import type {AppointmentRequest} from '../../api';
+import {ButtonRow} from '../../components';
 import {useCatalog} from '../../hooks/useCatalog';
 import {useFormat} from '../../i18n/format';
 import {useAppNavigation} from '../../navigation/stack';
 import {toLocalDate} from '../../utils/time';
 import {CallButton, DirectionsButton} from './ActionButtons';
-import {AppointmentCard, CardActions} from './AppointmentCard';
+import {AppointmentCard} from './AppointmentCard';
 import {CancelRequestButton} from './CancelButtons';
 import {CancellationDeadline} from './CancellationDeadline';
 import {RequestStatusBadge} from './StatusBadges';
@@ -47,14 +48,14 @@ export function RequestCard({request}: {request: AppointmentRequest}) {
         navigation.navigate('RequestDetail', {requestId: request.id})
       }>
       {isOpen && (
-        <CardActions>
+        <ButtonRow>
           {isScheduled ? (
             <DirectionsButton provider={provider} />
           ) : (
             <CallButton compact variant="tonal" provider={provider} />
           )}
           <CancelRequestButton compact request={request} />
-        </CardActions>
+        </ButtonRow>
       )}
       {isScheduled && cancellableUntil && (
         <CancellationDeadline cancellableUntil={cancellableUntil} />

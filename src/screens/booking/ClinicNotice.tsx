@@ -3,12 +3,12 @@ import type {Provider} from '../../api';
 import {Notice} from '../../components';
 
 /** Tells the patient, before they send anything, which clinic shares the professional's calendar. */
-export function ClinicNotice({provider: {clinic}}: {provider: Provider}) {
+export function ClinicNotice({provider: {clinicName}}: {provider: Provider}) {
   const {t} = useTranslation();
-  return clinic ? (
+  return clinicName ? (
     <Notice
       icon="hospital-building"
-      message={t('booking.confirm.clinicNotice', {clinic: clinic.name})}
+      message={t('booking.confirm.clinicNotice', {clinic: clinicName})}
     />
   ) : null;
 }

@@ -6,7 +6,6 @@ import {
   createFakeApi,
   getInstant,
   shiftInstant,
-  toProviderSummary,
 } from '../../../dev/fakeApi';
 import {renderApp} from '../../testing/renderApp';
 import {findButton, pickTomorrow, pressButton, querySlot} from './testSupport';
@@ -60,11 +59,9 @@ test('the phone is prefilled with the last one used', async () => {
 });
 
 test('the clinic that sees the booking is named', async () => {
-  const clinic = toProviderSummary(
-    buildProvider({kind: 'clinic', name: 'Klinika Dardania'}),
-  );
-
-  await openConfirmation({provider: buildProvider({clinic})});
+  await openConfirmation({
+    provider: buildProvider({clinicName: 'Klinika Dardania'}),
+  });
 
   expect(screen.getByText(/staff of Klinika Dardania/)).toBeOnTheScreen();
 });

@@ -104,7 +104,7 @@ test('the current location gives an exact pin', async () => {
 });
 
 test.each([
-  [{status: 'denied'}, /may not use your location/],
+  [{status: 'denied'}, /isn’t allowed to use your location/],
   [{status: 'granted', position: PRISHTINA, accuracyMeters: 2000}, /too rough/],
   [{status: 'timeout'}, /location wasn’t found/],
   [{status: 'granted', position: {lat: 47.37, lng: 8.54}}, /outside Kosovo/],

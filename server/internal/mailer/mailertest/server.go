@@ -20,6 +20,9 @@ type Server struct {
 	// Settings point a sender at the server.
 	Settings config.SMTP
 
+	t          testing.TB
+	smtpServer *smtp.Server
+
 	mutex       sync.Mutex
 	messages    []*email.Email
 	refusalCode int
@@ -28,15 +31,26 @@ type Server struct {
 // NewServer starts a Server that stops when t ends.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	server := &Server{Settings: config.SMTP{Addr: listener.Addr().String(), From: "Vizita <no-reply@vizita.test>"}}
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return session{server}, nil
-	}))
-	go smtpServer.Serve(listener)
-	t.Cleanup(func() { smtpServer.Close() })
+	server := &Server{Settings: config.SMTP{Addr: "127.0.0.1:0", From: "Vizita <no-reply@vizita.test>"}, t: t}
+	server.Start()
+	t.Cleanup(func() { server.smtpServer.Close() })
 	return server
+}
+
+// Start listens on the address of Settings. After Stop it keeps the address and the messages.
+func (s *Server) Start() {
+	s.t.Helper()
+	listener, err := net.Listen("tcp", s.Settings.Addr)
+	require.NoError(s.t, err)
+	s.Settings.Addr = listener.Addr().String()
+	s.smtpServer = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session{s}, nil }))
+	go s.smtpServer.Serve(listener)
+}
+
+// Stop closes the listener and every open connection.
+func (s *Server) Stop() {
+	s.t.Helper()
+	require.NoError(s.t, s.smtpServer.Close())
 }
 
 // SetRefusalCode makes the server answer each recipient with code. With 0 it accepts them.

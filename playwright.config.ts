@@ -39,6 +39,7 @@ export default defineConfig<HarnessOptions>({
   },
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'benchmark', testMatch: '*.benchmark.ts'},
     ...languages.map(language => ({
       name: `screenshots-${language}`,
       testMatch: '*.screens.ts',

@@ -1,11 +1,9 @@
 import {tagTypes} from './baseApi';
 import {
   generatedApi,
-  type AffectedBookingList,
   type AppointmentRequestList,
   type BookingList,
   type InvitationList,
-  type ListAffectedBookingsApiArg,
   type ListBookingsApiArg,
   type ListRequestsApiArg,
   type Listing,
@@ -154,19 +152,5 @@ export const api = taggedApi.injectEndpoints({
     invitationPages: build.infiniteQuery<InvitationList, void, number>(
       definePagedList('/invitations', 'Invitations'),
     ),
-    affectedBookingPages: build.infiniteQuery<
-      AffectedBookingList,
-      WithoutPage<ListAffectedBookingsApiArg>,
-      number
-    >({
-      ...provide('Appointments'),
-      infiniteQueryOptions,
-      query: ({queryArg, pageParam}) => ({
-        url: `/providers/${queryArg.id}/schedule/affected-bookings`,
-        method: 'POST',
-        body: queryArg.scheduleChangeInput,
-        params: {page: pageParam},
-      }),
-    }),
   }),
 });

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {minTouchSize, radii, spacing, useTheme, type Colors} from '../theme';
@@ -123,9 +123,16 @@ export function ChipGroup({children}: {children: ReactNode}) {
 }
 
 /** Chips on one line that scrolls to the screen's edges. Its parent has the screen margin. */
-export function ChipStrip({children}: {children: ReactNode}) {
+export function ChipStrip({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -10,10 +10,14 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const generalNumber = '112';
+export const generalEmergencyNumber = '112';
 
 const emergencyServices = [
-  {name: 'general', number: generalNumber, icon: 'alarm-light-outline'},
+  {
+    name: 'general',
+    number: generalEmergencyNumber,
+    icon: 'alarm-light-outline',
+  },
   {name: 'ambulance', number: '194', icon: 'ambulance'},
   {name: 'police', number: '192', icon: 'police-badge-outline'},
   {name: 'fire', number: '193', icon: 'fire'},
@@ -61,7 +65,7 @@ export function EmergencyBanner() {
     <View style={styles.banner}>
       <Touchable
         role="button"
-        onPress={() => dial(generalNumber)}
+        onPress={() => dial(generalEmergencyNumber)}
         style={styles.call}>
         <Icon name="alarm-light-outline" color="error" />
         <Text
@@ -78,7 +82,7 @@ export function EmergencyBanner() {
           weight="bold"
           color="error"
           maxFontSizeMultiplier={1.4}>
-          {t('common.emergency.call', {number: generalNumber})}
+          {t('common.emergency.call', {number: generalEmergencyNumber})}
         </Text>
       </Touchable>
       <Touchable

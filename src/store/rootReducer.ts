@@ -5,6 +5,7 @@ import {connectivitySlice} from './connectivitySlice';
 import {historySlice} from './historySlice';
 import {preferencesSlice} from './preferencesSlice';
 import {savedProvidersSlice} from './savedProvidersSlice';
+import {scheduleDraftsSlice} from './scheduleDraftsSlice';
 import {searchSlice} from './searchSlice';
 import {sessionSlice} from './sessionSlice';
 import {uiStateSlice} from './uiStateSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineSlices(
   historySlice,
   preferencesSlice,
   savedProvidersSlice,
+  scheduleDraftsSlice,
   searchSlice,
   sessionSlice,
   uiStateSlice,

@@ -47,10 +47,10 @@ func (s *Server) Start() {
 	go s.smtpServer.Serve(listener)
 }
 
-// Stop closes the listener and every open connection.
+// Stop closes the listener and waits for the deliveries in progress.
 func (s *Server) Stop() {
 	s.t.Helper()
-	require.NoError(s.t, s.smtpServer.Close())
+	require.NoError(s.t, s.smtpServer.Shutdown(s.t.Context()))
 }
 
 // SetRefusalCode makes the server answer each recipient with code. With 0 it accepts them.

@@ -1962,15 +1962,19 @@ components:
 
     AffectedBookingList:
       type: object
-      required: [items, nextPage, hiddenCount]
+      required: [items, nextPage, requests, hiddenCount]
       properties:
         items:
           type: array
           items: {$ref: '#/components/schemas/Booking'}
         nextPage: {$ref: '#/components/schemas/NextPage'}
+        requests:
+          type: array
+          description: Affected accepted requests, complete on every page.
+          items: {$ref: '#/components/schemas/AppointmentRequest'}
         hiddenCount:
           type: integer
-          description: Affected bookings that this membership may not see.
+          description: Affected bookings and requests that this membership may not see.
 
     Holiday:
       type: object

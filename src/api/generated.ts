@@ -1270,10 +1270,41 @@ export type Booking = {
   createdAt: string;
   provider: ProviderSummary;
 };
+export type PartOfDay = "any" | "morning" | "afternoon";
+export type RequestStatus =
+  "pending" | "accepted" | "declined" | "cancelled" | "expired";
+export type AppointmentRequest = {
+  id: string;
+  providerId: string;
+  patientUserId?: string;
+  clinicId?: string;
+  clinicName?: string;
+  fromDate: LocalDate;
+  toDate: LocalDate;
+  partOfDay: PartOfDay;
+  reason: string;
+  /** Empty, like `reason`, after the patient deleted their account. */
+  contactPhone: string;
+  status: RequestStatus;
+  proposedStart?: string;
+  proposedEnd?: string;
+  providerNote?: string;
+  patientName?: string;
+  attendeeName?: string;
+  expiresAt: string;
+  /** Present once accepted. */
+  cancellableUntil?: string;
+  /** For staff: the accepted time overlaps another appointment. */
+  hasOverlap: boolean;
+  createdAt: string;
+  provider: ProviderSummary;
+};
 export type AffectedBookingList = {
   items: Booking[];
   nextPage: NextPage;
-  /** Affected bookings that this membership may not see. */
+  /** Affected accepted requests, complete on every page. */
+  requests: AppointmentRequest[];
+  /** Affected bookings and requests that this membership may not see. */
   hiddenCount: number;
 };
 export type BlockedDateInput = {
@@ -1326,35 +1357,6 @@ export type Calendar = {
 export type CalendarList = {
   items: Calendar[];
   nextPage: NextPage;
-};
-export type PartOfDay = "any" | "morning" | "afternoon";
-export type RequestStatus =
-  "pending" | "accepted" | "declined" | "cancelled" | "expired";
-export type AppointmentRequest = {
-  id: string;
-  providerId: string;
-  patientUserId?: string;
-  clinicId?: string;
-  clinicName?: string;
-  fromDate: LocalDate;
-  toDate: LocalDate;
-  partOfDay: PartOfDay;
-  reason: string;
-  /** Empty, like `reason`, after the patient deleted their account. */
-  contactPhone: string;
-  status: RequestStatus;
-  proposedStart?: string;
-  proposedEnd?: string;
-  providerNote?: string;
-  patientName?: string;
-  attendeeName?: string;
-  expiresAt: string;
-  /** Present once accepted. */
-  cancellableUntil?: string;
-  /** For staff: the accepted time overlaps another appointment. */
-  hasOverlap: boolean;
-  createdAt: string;
-  provider: ProviderSummary;
 };
 export type AgendaItem = {
   kind: "booking" | "request" | "gap" | "blocked";

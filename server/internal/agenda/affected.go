@@ -3,6 +3,7 @@ package agenda
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,18 +19,23 @@ import (
 // AffectedBookings is one page of the bookings that a schedule change affects.
 type AffectedBookings struct {
 	paging.Page[appointment.Booking]
-	// HiddenCount counts the affected bookings that the actor may not see, such as those from before a link.
+	// Requests holds all affected accepted requests, whatever the page.
+	Requests []appointment.Request
+	// HiddenCount counts the affected appointments that the actor may not see, such as those from before a link.
 	HiddenCount int
 }
 
-type futureBooking struct {
+// futureAppointment is a confirmed booking or an accepted request that has not started.
+type futureAppointment struct {
 	ID        uuid.UUID
+	IsBooking bool
 	StartsAt  time.Time
 	EndsAt    time.Time
 	IsVisible bool
 }
 
-// ListAffectedBookings returns the future bookings of providerID that change affects, soonest first. It saves nothing.
+// ListAffectedBookings returns the future appointments of providerID that change affects, soonest first.
+// It saves nothing.
 func (s *Service) ListAffectedBookings(
 	ctx context.Context, actor access.Actor, providerID uuid.UUID, change schedule.Change, pageNumber int,
 ) (AffectedBookings, error) {
@@ -45,30 +51,61 @@ func (s *Service) ListAffectedBookings(
 	if err != nil {
 		return AffectedBookings{}, err
 	}
-	scope := appointment.GetScope(actor)
-	candidates, err := database.QueryAll[futureBooking](ctx, s.pool, `
-		SELECT id, starts_at, ends_at, `+scope.Column+` IS NOT DISTINCT FROM $1 AS is_visible
-		FROM bookings
-		WHERE provider_id = $2 AND status = 'confirmed' AND starts_at >= $3
-		ORDER BY starts_at`,
-		scope.ID, providerID, now)
+	candidates, err := s.listFutureAppointments(ctx, actor, providerID, now)
 	if err != nil {
-		return AffectedBookings{}, fmt.Errorf("list future bookings of provider %s: %w", providerID, err)
+		return AffectedBookings{}, err
 	}
 
 	var affected AffectedBookings
-	var visibleIDs []uuid.UUID
-	for _, booking := range candidates {
+	var bookingIDs []uuid.UUID
+	var requests []futureAppointment
+	for _, candidate := range candidates {
 		switch {
-		case !change.AffectsBooking(calendar, schedule.NewPeriod(booking.StartsAt, booking.EndsAt)):
-		case booking.IsVisible:
-			visibleIDs = append(visibleIDs, booking.ID)
-		default:
+		case !change.AffectsBooking(calendar, schedule.NewPeriod(candidate.StartsAt, candidate.EndsAt)):
+		case !candidate.IsVisible:
 			affected.HiddenCount++
+		case candidate.IsBooking:
+			bookingIDs = append(bookingIDs, candidate.ID)
+		default:
+			requests = append(requests, candidate)
 		}
 	}
-	idPage := paging.NewPage(visibleIDs[min(paging.GetOffset(pageNumber), len(visibleIDs)):], pageNumber)
+	if affected.Requests, err = s.loadRequests(ctx, actor, providerID, now, requests); err != nil {
+		return AffectedBookings{}, err
+	}
+	idPage := paging.NewPage(bookingIDs[min(paging.GetOffset(pageNumber), len(bookingIDs)):], pageNumber)
 	affected.NextPage = idPage.NextPage
 	affected.Items, err = appointment.LoadBookings(ctx, s.pool, actor, now, idPage.Items)
 	return affected, err
+}
+
+func (s *Service) listFutureAppointments(
+	ctx context.Context, actor access.Actor, providerID uuid.UUID, now time.Time,
+) ([]futureAppointment, error) {
+	scope := appointment.GetScope(actor)
+	appointments, err := database.QueryAll[futureAppointment](ctx, s.pool, `
+		SELECT id, booking_id IS NOT NULL AS is_booking, starts_at, ends_at,
+			`+scope.Column+` IS NOT DISTINCT FROM $1 AS is_visible
+		FROM notified_appointments
+		WHERE provider_id = $2 AND is_scheduled AND starts_at >= $3
+		ORDER BY starts_at`,
+		scope.ID, providerID, now)
+	if err != nil {
+		return nil, fmt.Errorf("list future appointments of provider %s: %w", providerID, err)
+	}
+	return appointments, nil
+}
+
+// loadRequests returns the accepted requests of selected, which is sorted by start.
+func (s *Service) loadRequests(
+	ctx context.Context, actor access.Actor, providerID uuid.UUID, now time.Time, selected []futureAppointment,
+) ([]appointment.Request, error) {
+	if len(selected) == 0 {
+		return nil, nil
+	}
+	from, to := selected[0].StartsAt, selected[len(selected)-1].EndsAt
+	requests, err := appointment.ListAcceptedRequestsBetween(ctx, s.pool, actor, now, &providerID, from, to)
+	return slices.DeleteFunc(requests, func(request appointment.Request) bool {
+		return !slices.ContainsFunc(selected, func(other futureAppointment) bool { return other.ID == request.ID })
+	}), err
 }

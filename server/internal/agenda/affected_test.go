@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"vizita.app/server/internal/agenda"
+	"vizita.app/server/internal/fixture"
 	"vizita.app/server/internal/localtime"
 	"vizita.app/server/internal/schedule"
 )
@@ -75,4 +76,26 @@ func TestAffectedBookingsContinueOnTheNextPage(t *testing.T) {
 
 	assert.Equal(t, new(2), c.listAffected(t, monthOff, 1).NextPage)
 	assert.Equal(t, []uuid.UUID{lastID}, getBookingIDs(c.listAffected(t, monthOff, 2)))
+}
+
+func TestShorterHoursAffectOnlyAcceptedRequestsOutsideThem(t *testing.T) {
+	c := newTestClinic(t)
+	c.createAcceptedRequest(1, 10)
+	c.createAcceptedRequest(1, 14)
+
+	requests := c.listAffected(t, tuesdayMorningOnly, 1).Requests
+
+	require.Len(t, requests, 1)
+	assert.Equal(t, fixture.GetInstant(1, 14, 0), *requests[0].ProposedStart)
+}
+
+func TestAffectedRequestFromBeforeTheLinkIsOnlyCounted(t *testing.T) {
+	c := newTestClinic(t)
+	c.createAcceptedRequest(1, 9)
+	c.Exec(`UPDATE appointment_requests SET clinic_id = NULL`)
+
+	affected := c.listAffected(t, monthOff, 1)
+
+	assert.Empty(t, affected.Requests)
+	assert.Equal(t, 1, affected.HiddenCount)
 }

@@ -68,7 +68,10 @@ func (h *Handlers) ListAffectedBookings(
 		return nil, err
 	}
 	return ListAffectedBookings200JSONResponse{
-		Items: mapSlice(affected.Items, encodeBooking), NextPage: affected.NextPage, HiddenCount: affected.HiddenCount,
+		Items:       mapSlice(affected.Items, encodeBooking),
+		NextPage:    affected.NextPage,
+		Requests:    mapSlice(affected.Requests, encodeRequest),
+		HiddenCount: affected.HiddenCount,
 	}, nil
 }
 

@@ -3,8 +3,6 @@ package schedule
 import (
 	"context"
 	"fmt"
-	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,6 +11,7 @@ import (
 	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/localtime"
+	"vizita.app/server/internal/textnorm"
 )
 
 // maxTimeOffCount bounds the current and future time off of one calendar, which is listed in one page.
@@ -77,6 +76,7 @@ func (s *Service) ListTimeOff(ctx context.Context, actor access.Actor, providerI
 }
 
 // CreateTimeOff adds all of inputs or none. Existing bookings stay.
+// An input that repeats existing time off returns that row, so a retry succeeds.
 func (s *Service) CreateTimeOff(
 	ctx context.Context, actor access.Actor, providerID uuid.UUID, inputs []TimeOffInput,
 ) ([]TimeOff, error) {
@@ -86,35 +86,41 @@ func (s *Service) CreateTimeOff(
 		if err := validateTimeOff("items", inputs, today).Err(); err != nil {
 			return err
 		}
-		existing, err := LoadTimeOff(ctx, tx, []uuid.UUID{providerID}, today, maxDate)
-		if err != nil {
-			return err
+		for index, input := range inputs {
+			var err error
+			if created[index], err = upsertTimeOff(ctx, tx, providerID, input); err != nil {
+				return fmt.Errorf("save time off of provider %s: %w", providerID, err)
+			}
 		}
-		if len(existing)+len(inputs) > maxTimeOffCount {
+		saved, err := LoadTimeOff(ctx, tx, []uuid.UUID{providerID}, today, maxDate)
+		if len(saved) > maxTimeOffCount {
 			return apperror.ErrListLimitReached
 		}
-		for index, input := range inputs {
-			block := input.toBlock()
-			if slices.ContainsFunc(existing, func(timeOff TimeOff) bool { return timeOff.Block == block }) {
-				return apperror.NewFieldError(fmt.Sprintf("items.%d.fromDate", index), apperror.Duplicate)
-			}
-			created[index], err = database.QueryOne[TimeOff](ctx, tx, `
-				INSERT INTO blocked_dates (provider_id, from_date, to_date, start_minute, end_minute, reason)
-				VALUES ($1, $2, $3, $4, $5, nullif($6, ''))
-				RETURNING `+timeOffColumns,
-				providerID, block.FromDate, block.ToDate, int16(block.Start), int16(block.End),
-				strings.TrimSpace(input.Reason))
-			if err != nil {
-				return fmt.Errorf("insert time off of provider %s: %w", providerID, err)
-			}
-			existing = append(existing, created[index])
-		}
-		return nil
+		return err
 	})
 	if err != nil {
 		return nil, err
 	}
 	return created, nil
+}
+
+// upsertTimeOff inserts input, or replaces the reason of the time off with the same dates and hours.
+func upsertTimeOff(ctx context.Context, tx pgx.Tx, providerID uuid.UUID, input TimeOffInput) (TimeOff, error) {
+	block := input.toBlock()
+	return database.QueryOne[TimeOff](ctx, tx, `
+		WITH updated AS (
+			UPDATE blocked_dates
+			SET reason = coalesce($6, reason)
+			WHERE (provider_id, from_date, to_date, start_minute, end_minute) = ($1, $2, $3, $4, $5) AND `+isTimeOff+`
+			RETURNING `+timeOffColumns+`
+		), inserted AS (
+			INSERT INTO blocked_dates (provider_id, from_date, to_date, start_minute, end_minute, reason)
+			SELECT $1, $2, $3, $4, $5, $6
+			WHERE NOT EXISTS (SELECT FROM updated)
+			RETURNING `+timeOffColumns+`
+		)
+		TABLE updated UNION ALL TABLE inserted`,
+		providerID, block.FromDate, block.ToDate, int16(block.Start), int16(block.End), textnorm.TrimOptional(&input.Reason))
 }
 
 // DeleteTimeOff removes timeOffID from a calendar that actor runs.

@@ -105,7 +105,6 @@ func TestCreateTimeOffSavesNothingIfOneItemIsRefused(t *testing.T) {
 		"empty hours": {
 			schedule.TimeOffInput{FromDate: today, ToDate: today, Start: nine, End: nine}, "end", apperror.EndBeforeStart,
 		},
-		"duplicate": {tomorrowOff, "fromDate", apperror.Duplicate},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := p.service.CreateTimeOff(t.Context(), p.owner, p.providerID, []schedule.TimeOffInput{tomorrowOff, test.input})
@@ -140,4 +139,15 @@ func TestHolidaysCoverTheNext12MonthsFromToday(t *testing.T) {
 	assert.Equal(t, []string{
 		"2027-02-17", "2027-04-09", "2027-05-01", "2027-05-09", "2027-12-25", "2028-01-01", "2028-01-02", "2028-01-07",
 	}, dates)
+}
+
+func TestRepeatedTimeOffReturnsTheExistingRowWithTheNewReason(t *testing.T) {
+	p := newPractice(t, fixture.Provider{})
+	first := p.createTimeOff(t, tomorrowOff)
+
+	repeated := p.createTimeOff(t, schedule.TimeOffInput{FromDate: today + 1, ToDate: today + 1, Reason: "Congress"})
+
+	assert.Equal(t, first.ID, repeated.ID)
+	assert.Equal(t, new("Congress"), repeated.Reason)
+	assert.Len(t, p.listTimeOff(t), 1)
 }

@@ -1165,7 +1165,7 @@ paths:
       summary: WebSocket of invalidations
       description:
         The client sends `LiveCommand` messages and receives `LiveEvent`
-        messages. The token travels in an `authenticate` command, never in the
+        messages. The token travels in an `authenticate` command or the `Authorization` header, never in the
         URL.
       security: []
       responses:

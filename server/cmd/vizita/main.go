@@ -32,7 +32,9 @@ func newRootCommand() *cobra.Command {
 		SilenceErrors: true,
 		SilenceUsage:  true,
 	}
-	root.AddCommand(newMigrateCommand(), newServeCommand(), newProvidersCommand(), newReportsCommand(), newJobsCommand())
+	root.AddCommand(
+		newMigrateCommand(), newServeCommand(), newProvidersCommand(), newReportsCommand(), newUsersCommand(), newJobsCommand(),
+	)
 	return root
 }
 

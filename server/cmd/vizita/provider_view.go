@@ -85,7 +85,7 @@ func newProviderView(catalog *catalog.Catalog, details provider.ReviewDetails) p
 		view.PendingChanges = new(newReviewedFieldsView(catalog, *details.PendingChanges))
 	}
 	if details.PhotoID != nil {
-		view.PhotoURL = new("/photos/" + photo.FormatName(*details.PhotoID, photo.SizeProfile))
+		view.PhotoURL = new(photo.FormatPath(*details.PhotoID, photo.SizeProfile))
 	}
 	if details.Clinic != nil {
 		view.ClinicName = &details.Clinic.Name

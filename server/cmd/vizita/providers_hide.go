@@ -1,19 +1,14 @@
 package main
 
 import (
-	"bufio"
 	"context"
-	"errors"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/spf13/cobra"
 
 	"vizita.app/server/internal/appointment"
 )
-
-var errNotConfirmed = errors.New("not confirmed, so nothing changed; pass --yes to skip the question")
 
 func newHideCommand() *cobra.Command {
 	command := &cobra.Command{Use: "hide ID --reason TEXT", Short: "Unlist a provider and cancel its future appointments"}
@@ -43,22 +38,5 @@ func formatAppointmentRow(future appointment.Future) []string {
 	return []string{
 		future.ID.String(), string(future.Kind), formatOptionalInstant(future.Start),
 		formatOptional(future.PatientName), formatOptional(future.ContactPhone),
-	}
-}
-
-// askConfirmation reports whether the answer is yes. The end of the input and Ctrl-C both mean no.
-func askConfirmation(ctx context.Context, command *cobra.Command, question string) bool {
-	command.PrintErr(question, " [y/N] ")
-	answers := make(chan string, 1)
-	go func() {
-		scanner := bufio.NewScanner(command.InOrStdin())
-		scanner.Scan()
-		answers <- strings.ToLower(strings.TrimSpace(scanner.Text()))
-	}()
-	select {
-	case answer := <-answers:
-		return answer == "y" || answer == "yes"
-	case <-ctx.Done():
-		return false
 	}
 }

@@ -12,12 +12,9 @@ import (
 	"github.com/spf13/cobra"
 	"golang.org/x/sync/errgroup"
 
-	"vizita.app/server/internal/app"
-	"vizita.app/server/internal/clock"
 	"vizita.app/server/internal/config"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/httpserver"
-	"vizita.app/server/internal/mailer"
 )
 
 func newServeCommand() *cobra.Command {
@@ -41,14 +38,13 @@ func serve(ctx context.Context) error {
 	}
 	defer pool.Close()
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
-	instance, err := app.New(ctx, settings, app.Dependencies{
-		Pool:   pool,
-		Clock:  clock.System{},
-		Sender: mailer.NewSMTPSender(settings.SMTP),
-		Logger: logger,
-	})
+	instance, err := newInstance(ctx, settings, pool, logger)
 	if err != nil {
 		return err
+	}
+
+	if err := instance.Handlers.Photos.PrepareDirectory(); err != nil {
+		return fmt.Errorf("UPLOAD_DIRECTORY is not writable: %w", err)
 	}
 
 	// The workers outlive ctx, because the requests that drain still depend on them.

@@ -15,7 +15,11 @@ import (
 // Record is one exported row, keyed by its column names in camel case.
 type Record = map[string]any
 
-const ownedProviderIDs = `(SELECT provider_id FROM memberships WHERE user_id = $1 AND active)`
+// These subqueries select by the user $1.
+const (
+	userEmail        = `(SELECT email FROM users WHERE id = $1)`
+	ownedProviderIDs = `(SELECT provider_id FROM memberships WHERE user_id = $1 AND active)`
+)
 
 // exportQueries select the rows of the user $1. Appointments at the user's providers are their patients' data.
 var exportQueries = map[string]string{
@@ -43,7 +47,7 @@ var exportQueries = map[string]string{
 		WHERE membership_id IN (SELECT id FROM memberships WHERE user_id = $1)
 		ORDER BY position`,
 	"reports":        `SELECT provider_id, reason, details, created_at FROM reports WHERE reporter_user_id = $1`,
-	"invitations":    `SELECT * FROM invitations WHERE email = (SELECT email FROM users WHERE id = $1)`,
+	"invitations":    `SELECT * FROM invitations WHERE email = ` + userEmail,
 	"providers":      `SELECT * FROM providers WHERE id IN ` + ownedProviderIDs,
 	"pendingChanges": `SELECT * FROM pending_changes WHERE provider_id IN ` + ownedProviderIDs,
 	"services":       `SELECT * FROM services WHERE provider_id IN ` + ownedProviderIDs,

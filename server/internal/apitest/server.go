@@ -44,6 +44,7 @@ type Option func(*config.Server)
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	settings := config.Server{
+		SMTP:            config.SMTP{From: "no-reply@example.com"},
 		PublicURL:       "https://api.example.com",
 		JWTSecret:       "0123456789abcdef0123456789abcdef",
 		UploadDirectory: t.TempDir(),

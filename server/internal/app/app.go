@@ -72,7 +72,7 @@ func New(ctx context.Context, settings config.Server, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
-	outbox := notification.NewOutbox(pool, clock, dependencies.Sender, settings.PublicURL, logger)
+	outbox := notification.NewOutbox(pool, clock, dependencies.Sender, settings, logger)
 	jobs := job.NewScheduler(pool, logger,
 		job.Job{Name: "close_appointments", Schedule: "@hourly", Run: handlers.Appointments.RunHourlyJob},
 		job.Job{Name: "record_reminders", Schedule: "* * * * *", Run: handlers.Notifications.RecordDueReminders},

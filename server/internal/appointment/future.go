@@ -77,7 +77,8 @@ func NotifyAddressChange(ctx context.Context, tx pgx.Tx, now time.Time, provider
 
 // CancelAndEraseForUser cancels the future appointments of userID, notifies their providers, and erases
 // the user's phone and all free text from every appointment. The caller holds the lock of the user's row.
-// The user's own providers are locked together with those of the appointments, to keep the lock order.
+// The user's own providers and their linked professionals are locked together with those of the appointments,
+// to keep the lock order.
 func CancelAndEraseForUser(ctx context.Context, tx pgx.Tx, now time.Time, userID uuid.UUID) error {
 	_, err := tx.Exec(ctx, `
 		SELECT
@@ -86,6 +87,7 @@ func CancelAndEraseForUser(ctx context.Context, tx pgx.Tx, now time.Time, userID
 			SELECT provider_id FROM bookings WHERE patient_user_id = $1
 			UNION SELECT provider_id FROM appointment_requests WHERE patient_user_id = $1
 			UNION SELECT provider_id FROM memberships WHERE user_id = $1
+			UNION SELECT id FROM providers WHERE clinic_id IN (SELECT provider_id FROM memberships WHERE user_id = $1)
 		)
 		ORDER BY id
 		FOR NO KEY UPDATE`,

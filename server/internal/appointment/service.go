@@ -1,7 +1,7 @@
 // Package appointment owns bookings and appointment requests.
 //
 // Every write to a calendar holds the lock of its provider's row, so the checks that precede it stay true
-// until the commit. The lock order is user, provider, appointment.
+// until the commit. Package rowlock states the lock order.
 package appointment
 
 import (

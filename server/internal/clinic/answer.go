@@ -13,6 +13,7 @@ import (
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/paging"
 	"vizita.app/server/internal/provider"
+	"vizita.app/server/internal/rowlock"
 )
 
 // isAddressedToUser selects the invitations of the user $1, whichever membership they act through.
@@ -44,9 +45,8 @@ func (s *Service) Decline(ctx context.Context, actor access.Actor, invitationID 
 func (s *Service) Accept(ctx context.Context, actor access.Actor, invitationID uuid.UUID) error {
 	now := s.clock.Now()
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		// The user row comes first in the lock order.
-		if _, err := tx.Exec(ctx, `SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, actor.UserID); err != nil {
-			return fmt.Errorf("lock user %s: %w", actor.UserID, err)
+		if err := rowlock.LockUser(ctx, tx, actor.UserID); err != nil {
+			return err
 		}
 		invitation, err := database.QueryOne[invitationRow](ctx, tx,
 			selectInvitations+`WHERE `+isAddressedToUser+` AND id = $2`, actor.UserID, invitationID)

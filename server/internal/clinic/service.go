@@ -14,6 +14,7 @@ import (
 	"vizita.app/server/internal/catalog"
 	"vizita.app/server/internal/clock"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/rowlock"
 )
 
 // The limits of one clinic. They keep its team on one page, and its invitations from becoming spam.
@@ -63,9 +64,8 @@ func (p providerState) isLinkedTo(clinicID uuid.UUID) bool {
 
 // lockProviders locks providerIDs in id order and returns their states. An unknown id maps to the zero state.
 func lockProviders(ctx context.Context, tx pgx.Tx, providerIDs ...uuid.UUID) (map[uuid.UUID]providerState, error) {
-	_, err := tx.Exec(ctx, `SELECT FROM providers WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`, providerIDs)
-	if err != nil {
-		return nil, fmt.Errorf("lock providers %v: %w", providerIDs, err)
+	if err := rowlock.LockProviders(ctx, tx, providerIDs...); err != nil {
+		return nil, err
 	}
 	// A second statement sees the rows that the previous holder of the lock committed.
 	states, err := database.QueryAll[providerState](ctx, tx, `

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"net"
@@ -57,6 +58,7 @@ type IPNetwork struct {
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (n *IPNetwork) UnmarshalText(text []byte) error {
+	text = bytes.TrimSpace(text)
 	if address, err := netip.ParseAddr(string(text)); err == nil {
 		n.Prefix = netip.PrefixFrom(address, address.BitLen())
 		return nil
@@ -95,6 +97,12 @@ func (s Server) validate() error {
 	}
 	if s.RateLimitPerMinute < 0 {
 		problems = append(problems, errors.New("RATE_LIMIT_PER_MINUTE must not be negative"))
+	}
+	if s.StatementTimeout < 0 {
+		problems = append(problems, errors.New("STATEMENT_TIMEOUT must not be negative"))
+	}
+	if (s.SMTP.Username == "") != (s.SMTP.Password == "") {
+		problems = append(problems, errors.New("SMTP_USERNAME and SMTP_PASSWORD must be set together"))
 	}
 	return errors.Join(problems...)
 }

@@ -26,6 +26,8 @@ func TestLoadServerNamesTheInvalidVariable(t *testing.T) {
 		"PUBLIC_URL":            "example.com",
 		"JWT_SECRET":            "short",
 		"SMTP_FROM":             "Vizita",
+		"SMTP_PASSWORD":         "without a username",
+		"STATEMENT_TIMEOUT":     "-1s",
 		"TRUSTED_PROXIES":       "proxy",
 		"RATE_LIMIT_PER_MINUTE": "many",
 	} {
@@ -42,7 +44,7 @@ func TestLoadServerNamesTheInvalidVariable(t *testing.T) {
 
 func TestTrustedProxiesAcceptAddressesAndPrefixes(t *testing.T) {
 	setValidEnvironment(t)
-	t.Setenv("TRUSTED_PROXIES", "127.0.0.1,127.1.0.0/16")
+	t.Setenv("TRUSTED_PROXIES", "127.0.0.1, 127.1.0.0/16")
 
 	server, err := config.LoadServer()
 

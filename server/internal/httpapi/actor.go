@@ -21,8 +21,8 @@ func getActor(ctx context.Context) access.Actor {
 
 // authenticate resolves the Authorization and X-Membership-Id headers.
 func authenticate(ctx context.Context, accounts *account.Service, header http.Header) (access.Actor, error) {
-	scheme, token, _ := strings.Cut(header.Get("Authorization"), " ")
-	if !strings.EqualFold(scheme, "Bearer") {
+	token := getBearerToken(header)
+	if token == "" {
 		return access.Actor{}, apperror.ErrUnauthorized
 	}
 	var membershipID *uuid.UUID
@@ -34,4 +34,13 @@ func authenticate(ctx context.Context, accounts *account.Service, header http.He
 		membershipID = &parsed
 	}
 	return accounts.Authenticate(ctx, token, membershipID)
+}
+
+// getBearerToken returns the token of the Authorization header, or an empty string if it has none.
+func getBearerToken(header http.Header) string {
+	scheme, token, _ := strings.Cut(header.Get("Authorization"), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return token
 }

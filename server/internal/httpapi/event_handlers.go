@@ -19,5 +19,5 @@ type upgradeResponse struct {
 }
 
 func (u upgradeResponse) VisitStreamEventsResponse(w http.ResponseWriter) error {
-	return u.hub.Accept(w, u.request)
+	return u.hub.Accept(w, u.request, getBearerToken(u.request.Header))
 }

@@ -77,6 +77,24 @@ func TestNestedViolationHasADottedPath(t *testing.T) {
 	response.RequireFieldErrors(map[string]string{"weeklyHours.0.weekday": "out_of_range"})
 }
 
+func TestNullOptionalFieldCountsAsAbsent(t *testing.T) {
+	server := apitest.NewServer(t)
+	patient := server.SignIn(server.CreatePatient(fixture.User{}))
+
+	response := patient.Post("/bookings", apitest.Object{
+		"providerId": server.CreateProvider(fixture.Provider{}), "start": fixture.GetInstant(1, 10, 0),
+		"serviceId": nil, "note": nil,
+	})
+
+	response.RequireStatus(http.StatusCreated)
+}
+
+func TestNullRequiredFieldCountsAsMissing(t *testing.T) {
+	response := apitest.NewServer(t).NewGuest().Post("/auth/login", apitest.Object{"email": nil, "password": "x"})
+
+	response.RequireFieldErrors(map[string]string{"email": "required"})
+}
+
 func TestParameterOutOfRangeNamesTheParameter(t *testing.T) {
 	response := apitest.NewServer(t).NewGuest().Get("/providers?page=0")
 
@@ -122,6 +140,16 @@ func TestRateLimitGives429WithRetryAfter(t *testing.T) {
 
 func TestForwardedAddressIsIgnoredFromAnUntrustedPeer(t *testing.T) {
 	guest := apitest.NewServer(t, allowOneRequest).NewGuest()
+	guest.WithHeader("X-Forwarded-For", "192.0.2.1").Get("/cities").RequireStatus(http.StatusOK)
+
+	guest.WithHeader("X-Forwarded-For", "192.0.2.2").Get("/cities").RequireStatus(http.StatusTooManyRequests)
+}
+
+func TestForwardedAddressIsIgnoredFromAPeerOutsideTheTrustedProxies(t *testing.T) {
+	trustAnotherProxy := func(settings *config.Server) {
+		settings.TrustedProxies = []config.IPNetwork{{Prefix: netip.MustParsePrefix("127.0.0.2/32")}}
+	}
+	guest := apitest.NewServer(t, allowOneRequest, trustAnotherProxy).NewGuest()
 	guest.WithHeader("X-Forwarded-For", "192.0.2.1").Get("/cities").RequireStatus(http.StatusOK)
 
 	guest.WithHeader("X-Forwarded-For", "192.0.2.2").Get("/cities").RequireStatus(http.StatusTooManyRequests)

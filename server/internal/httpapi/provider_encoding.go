@@ -67,7 +67,7 @@ func encodeProfile(profile provider.Profile) Provider {
 }
 
 func formatProfilePhotoURL(photoID uuid.UUID) string {
-	return "/photos/" + photo.FormatName(photoID, photo.SizeProfile)
+	return photo.FormatPath(photoID, photo.SizeProfile)
 }
 
 func encodeOfferedService(service provider.OfferedService) Service {

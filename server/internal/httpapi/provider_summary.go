@@ -3,6 +3,7 @@ package httpapi
 import (
 	"github.com/google/uuid"
 
+	"vizita.app/server/internal/photo"
 	"vizita.app/server/internal/summary"
 )
 
@@ -26,4 +27,4 @@ func encodeProviderSummary(provider summary.Provider) ProviderSummary {
 	}
 }
 
-func formatCardPhotoURL(photoID uuid.UUID) string { return "/photos/" + photoID.String() + "-card.jpg" }
+func formatCardPhotoURL(photoID uuid.UUID) string { return photo.FormatPath(photoID, photo.SizeCard) }

@@ -51,6 +51,11 @@ func prepareJSON(w http.ResponseWriter, r *http.Request) error {
 	if err != nil || (len(body) > 0 && !isStorableJSON(body)) {
 		return apperror.ErrMalformedRequest
 	}
+	if bytes.Contains(body, []byte("null")) {
+		if body, err = omitNullFields(body); err != nil {
+			return apperror.ErrMalformedRequest
+		}
+	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
 }
@@ -60,4 +65,32 @@ func isStorableJSON(body []byte) bool {
 	// After an escaped backslash, "u0000" is ordinary text.
 	hasNUL := bytes.Contains(bytes.ReplaceAll(body, []byte(`\\`), nil), []byte(`\u0000`))
 	return !hasNUL && utf8.Valid(body) && json.Valid(body)
+}
+
+// omitNullFields returns body without the fields whose value is null, which many clients send for an absent one.
+func omitNullFields(body []byte) ([]byte, error) {
+	decoder := json.NewDecoder(bytes.NewReader(body))
+	decoder.UseNumber()
+	var value any
+	if err := decoder.Decode(&value); err != nil {
+		return nil, err
+	}
+	deleteNullFields(value)
+	return json.Marshal(value)
+}
+
+func deleteNullFields(value any) {
+	switch value := value.(type) {
+	case map[string]any:
+		for name, field := range value {
+			if field == nil {
+				delete(value, name)
+			}
+			deleteNullFields(field)
+		}
+	case []any:
+		for _, item := range value {
+			deleteNullFields(item)
+		}
+	}
 }

@@ -1,6 +1,7 @@
 package live_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -35,9 +36,18 @@ type client struct {
 	conn *websocket.Conn
 }
 
+func dial(server *apitest.Server, header http.Header) (*websocket.Conn, *http.Response, error) {
+	return websocket.DefaultDialer.Dial(strings.Replace(server.URL, "http", "ws", 1)+"/events", header)
+}
+
 func connect(t testing.TB, server *apitest.Server) client {
 	t.Helper()
-	conn, _, err := websocket.DefaultDialer.Dial(strings.Replace(server.URL, "http", "ws", 1)+"/events", nil)
+	return connectWithHeader(t, server, nil)
+}
+
+func connectWithHeader(t testing.TB, server *apitest.Server, header http.Header) client {
+	t.Helper()
+	conn, _, err := dial(server, header)
 	require.NoError(t, err)
 	t.Cleanup(func() { conn.Close() })
 	return client{t: t, conn: conn}

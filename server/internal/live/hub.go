@@ -69,12 +69,18 @@ func (h *Hub) Run(ctx context.Context) {
 func (h *Hub) IsReady() bool { return h.registry.hasCapacity() }
 
 // Accept upgrades the request and serves the socket in the background.
-func (h *Hub) Accept(w http.ResponseWriter, r *http.Request) error {
+// A token that is not empty replaces the authenticate command.
+func (h *Hub) Accept(w http.ResponseWriter, r *http.Request, token string) error {
 	if !websocket.IsWebSocketUpgrade(r) {
 		return apperror.ErrMalformedRequest
 	}
 	if !h.IsReady() {
 		return apperror.ErrUnavailable
+	}
+	if token != "" {
+		if _, err := h.accounts.Authenticate(r.Context(), token, nil); err != nil {
+			return err
+		}
 	}
 	conn, err := upgrader.Upgrade(w, r, nil)
 	if _, isRefused := errors.AsType[websocket.HandshakeError](err); isRefused {
@@ -92,6 +98,9 @@ func (h *Hub) Accept(w http.ResponseWriter, r *http.Request) error {
 	go socket.writeEvents()
 	go func() {
 		defer h.registry.remove(socket)
+		if token != "" {
+			h.authenticate(socket, token)
+		}
 		socket.readCommands(func(received command) { h.runCommand(socket, received) })
 	}()
 	return nil

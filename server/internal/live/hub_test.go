@@ -160,3 +160,22 @@ func TestLostListenerClosesSocketsAndRecovers(t *testing.T) {
 	assert.Equal(t, websocket.CloseServiceRestart, socket.readCloseCode())
 	assert.Eventually(t, server.App.Handlers.Live.IsReady, waitTimeout, pollInterval)
 }
+
+func TestAuthorizationHeaderReplacesTheAuthenticateCommand(t *testing.T) {
+	server := startServer(t)
+	providerID := server.CreateProvider(fixture.Provider{})
+	token := server.SignIn(server.CreateStaff(providerID, fixture.User{})).Token
+	inbox := connectWithHeader(t, server, http.Header{"Authorization": {"Bearer " + token}})
+	inbox.readUntil(httpapi.LiveEventTopicReady)
+
+	createBooking(server, providerID)
+
+	assert.Contains(t, inbox.readUntil(httpapi.LiveEventTopicAppointments), appointmentsEvent)
+}
+
+func TestInvalidAuthorizationHeaderGives401(t *testing.T) {
+	_, response, err := dial(startServer(t), http.Header{"Authorization": {"Bearer invalid"}})
+
+	require.ErrorIs(t, err, websocket.ErrBadHandshake)
+	assert.Equal(t, http.StatusUnauthorized, response.StatusCode)
+}

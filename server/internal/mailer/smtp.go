@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"context"
 	"crypto/tls"
+	"crypto/x509"
 	"errors"
 	"fmt"
 	"net"
@@ -29,6 +30,8 @@ const (
 // SMTPSender delivers each Message over a new SMTP connection. It requires TLS unless the host is loopback.
 type SMTPSender struct {
 	settings config.SMTP
+	// rootCAs is nil for the certificate authorities of the system.
+	rootCAs *x509.CertPool
 }
 
 // NewSMTPSender returns an SMTPSender.
@@ -54,14 +57,18 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	// net/smtp takes no context, so the end of ctx closes the connection under it.
 	context.AfterFunc(ctx, func() { conn.Close() })
 
+	return s.deliver(conn, from.Address, message.To, body)
+}
+
+func (s *SMTPSender) deliver(conn net.Conn, from, to string, body []byte) error {
 	client, err := s.startSession(conn)
 	if err != nil {
 		return err
 	}
-	if err := client.Mail(from.Address); err != nil {
+	if err := client.Mail(from); err != nil {
 		return fmt.Errorf("SMTP MAIL: %w", err)
 	}
-	if err := client.Rcpt(message.To); err != nil {
+	if err := client.Rcpt(to); err != nil {
 		return classifyReply("RCPT", err)
 	}
 	if err := writeBody(client, body); err != nil {
@@ -78,7 +85,7 @@ func (s *SMTPSender) startSession(conn net.Conn) (*smtp.Client, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse SMTP_ADDR: %w", err)
 	}
-	tlsConfig := &tls.Config{ServerName: host}
+	tlsConfig := &tls.Config{ServerName: host, RootCAs: s.rootCAs}
 	if port == implicitTLSPort {
 		conn = tls.Client(conn, tlsConfig)
 	}

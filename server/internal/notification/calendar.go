@@ -24,7 +24,7 @@ func (m mail) changesCalendar() bool {
 
 // buildCalendarAttachment describes the appointment as an RFC 5545 event.
 // Calendar alerts show SUMMARY on the lock screen, so it names no provider.
-func (m mail) buildCalendarAttachment(texts locale, serverHost string) mailer.Attachment {
+func (m mail) buildCalendarAttachment(texts locale, organizerEmail string) mailer.Attachment {
 	method, status := ics.MethodRequest, ics.ObjectStatusConfirmed
 	if m.isCancellation() {
 		method, status = ics.MethodCancel, ics.ObjectStatusCancelled
@@ -44,7 +44,8 @@ func (m mail) buildCalendarAttachment(texts locale, serverHost string) mailer.At
 	event.SetDescription(carriageReturnRemover.Replace(m.ProviderName + "\n" + m.formatPhone()))
 	event.SetLocation(carriageReturnRemover.Replace(m.Address))
 	event.SetGeo(m.Lat, m.Lng)
-	event.SetOrganizer("no-reply@"+serverHost, ics.WithCN("Vizita"))
+	// Mail apps distrust an event whose organizer is not the sender.
+	event.SetOrganizer(organizerEmail, ics.WithCN("Vizita"))
 	event.AddAttendee(m.Email, ics.ParticipationStatusAccepted, ics.WithRSVP(false))
 
 	return mailer.Attachment{

@@ -3,12 +3,14 @@ package notification
 import (
 	"context"
 	"fmt"
+	netmail "net/mail"
 	"net/url"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/nyaruka/phonenumbers"
 
+	"vizita.app/server/internal/config"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/localtime"
 	"vizita.app/server/internal/mailer"
@@ -56,7 +58,8 @@ func loadMail(ctx context.Context, db database.Querier, notificationID uuid.UUID
 			recipient.id IS NOT NULL AS has_account,
 			memberships.provider_id IS NOT NULL AS is_for_staff,
 			recipient.reminders_enabled IS TRUE AS reminders_enabled,
-			providers.name AS provider_name, providers.address || ', ' || cities.name AS address,
+			providers.name AS provider_name,
+			concat_ws(', ', nullif(providers.address, ''), cities.name) AS address,
 			providers.phone AS provider_phone, providers.lat, providers.lng,
 			appointment.id AS appointment_id, clinic.name AS clinic_name, attendee_name,
 			coalesce(attendee_name, patient.display_name) AS patient_name,
@@ -93,8 +96,8 @@ func (m mail) isScheduledAt(start time.Time) bool {
 
 func (m mail) isCancellation() bool { return m.Type == BookingCancelled || m.Type == RequestCancelled }
 
-func (m mail) render(publicURL string) (mailer.Message, error) {
-	serverURL, err := url.Parse(publicURL)
+func (m mail) render(settings config.Server) (mailer.Message, error) {
+	serverURL, err := url.Parse(settings.PublicURL)
 	if err != nil {
 		return mailer.Message{}, fmt.Errorf("parse PUBLIC_URL: %w", err)
 	}
@@ -121,7 +124,11 @@ func (m mail) render(publicURL string) (mailer.Message, error) {
 	}
 	message.ID = m.ID.String()
 	if m.changesCalendar() {
-		message.Attachments = []mailer.Attachment{m.buildCalendarAttachment(texts, serverURL.Hostname())}
+		organizer, err := netmail.ParseAddress(settings.SMTP.From)
+		if err != nil {
+			return mailer.Message{}, fmt.Errorf("parse SMTP_FROM: %w", err)
+		}
+		message.Attachments = []mailer.Attachment{m.buildCalendarAttachment(texts, organizer.Address)}
 	}
 	return message, nil
 }
@@ -148,9 +155,9 @@ func (m mail) listDetails(texts locale) []mailer.Detail {
 	default:
 		details := appendDetail(m.listTimes(texts), texts.Attendee, m.AttendeeName)
 		details = append(details, mailer.Detail{Label: texts.With, Value: m.ProviderName})
-		return append(appendDetail(details, texts.Clinic, m.ClinicName),
-			mailer.Detail{Label: texts.Address, Value: m.Address},
-			mailer.Detail{Label: texts.Phone, Value: m.formatPhone()})
+		details = appendDetail(details, texts.Clinic, m.ClinicName)
+		details = append(details, mailer.Detail{Label: texts.Address, Value: m.Address})
+		return appendDetail(details, texts.Phone, new(m.formatPhone()))
 	}
 }
 
@@ -173,9 +180,9 @@ func (m mail) listTimes(texts locale) []mailer.Detail {
 	}
 }
 
-// appendDetail returns details unchanged if value is nil.
+// appendDetail returns details unchanged if value is nil or was erased.
 func appendDetail(details []mailer.Detail, label string, value *string) []mailer.Detail {
-	if value == nil {
+	if value == nil || *value == "" {
 		return details
 	}
 	return append(details, mailer.Detail{Label: label, Value: *value})

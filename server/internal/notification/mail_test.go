@@ -156,3 +156,16 @@ func TestNamesAreEscapedInTheAttachment(t *testing.T) {
 	assert.Equal(t, "Çela; A, B\nSTATUS:CANCELLED\n044 123 456", description)
 	assert.Len(t, event.Props.Values(ical.PropStatus), 1)
 }
+
+func TestOrganizerOfTheAttachmentIsTheSender(t *testing.T) {
+	event := parseEvent(t, newPractice(t).sendToPatient(notification.BookingConfirmed))
+
+	assert.Equal(t, "mailto:terminet@vizita.test", event.Props.Get(ical.PropOrganizer).Value)
+}
+
+func TestMailOmitsTheErasedPhoneOfAProvider(t *testing.T) {
+	p := newPractice(t)
+	p.Exec(`UPDATE providers SET phone = ''`)
+
+	assert.NotContains(t, p.sendToPatient(notification.BookingCancelled).Text, "Phone")
+}

@@ -12,6 +12,7 @@ import (
 
 	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/clock"
+	"vizita.app/server/internal/config"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/mailer"
 )
@@ -41,16 +42,16 @@ const (
 
 // Outbox sends recorded events by email. Any number of instances can drain one database.
 type Outbox struct {
-	pool      *pgxpool.Pool
-	clock     clock.Clock
-	sender    mailer.Sender
-	publicURL string
-	logger    *slog.Logger
+	pool     *pgxpool.Pool
+	clock    clock.Clock
+	sender   mailer.Sender
+	settings config.Server
+	logger   *slog.Logger
 }
 
 // NewOutbox returns an Outbox.
-func NewOutbox(pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, publicURL string, logger *slog.Logger) *Outbox {
-	return &Outbox{pool: pool, clock: clock, sender: sender, publicURL: publicURL, logger: logger}
+func NewOutbox(pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, settings config.Server, logger *slog.Logger) *Outbox {
+	return &Outbox{pool: pool, clock: clock, sender: sender, settings: settings, logger: logger}
 }
 
 // Run sends due mail until ctx ends.
@@ -132,7 +133,7 @@ func (o *Outbox) attemptDelivery(ctx context.Context, claimed claim) error {
 	if mail.isObsolete(o.clock.Now()) {
 		return o.setStatus(ctx, claimed, statusSkipped)
 	}
-	message, err := mail.render(o.publicURL)
+	message, err := mail.render(o.settings)
 	if err != nil {
 		return err
 	}

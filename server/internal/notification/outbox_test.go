@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
+	"vizita.app/server/internal/config"
 	"vizita.app/server/internal/fixture"
 	"vizita.app/server/internal/mailer"
 	"vizita.app/server/internal/notification"
@@ -39,7 +40,8 @@ func (s *recordingSender) Send(_ context.Context, message mailer.Message) error 
 var errSMTPDown = errors.New("connection refused")
 
 func (p *practice) newOutbox(sender mailer.Sender) *notification.Outbox {
-	return notification.NewOutbox(p.Pool, p.Clock, sender, "https://api.vizita.test", slog.New(slog.DiscardHandler))
+	settings := config.Server{PublicURL: "https://api.vizita.test", SMTP: config.SMTP{From: "Vizita <terminet@vizita.test>"}}
+	return notification.NewOutbox(p.Pool, p.Clock, sender, settings, slog.New(slog.DiscardHandler))
 }
 
 // failDue attempts the due mail against a sender that returns err, and returns the number of attempts.

@@ -51,10 +51,25 @@ func NewStore(directory string) *Store {
 	return &Store{directory: directory, pixelBudget: semaphore.NewWeighted(maxPixelCount)}
 }
 
+// PrepareDirectory creates the directory if needed, and verifies that it accepts files.
+func (s *Store) PrepareDirectory() error {
+	if err := os.MkdirAll(s.directory, 0o750); err != nil {
+		return err
+	}
+	probe, err := os.CreateTemp(s.directory, ".probe-")
+	if err != nil {
+		return err
+	}
+	return errors.Join(probe.Close(), os.Remove(probe.Name()))
+}
+
 // FormatName returns the file name of one version of photoID.
 func FormatName(photoID uuid.UUID, size Size) string {
 	return photoID.String() + "-" + string(size) + ".jpg"
 }
+
+// FormatPath returns the URL path at which the API serves one version of photoID.
+func FormatPath(photoID uuid.UUID, size Size) string { return "/photos/" + FormatName(photoID, size) }
 
 // Save stores upload as upright square JPEG files without metadata, and returns their id.
 // It returns ErrImageTooLarge or ErrUnsupportedImage for a file that it refuses.
@@ -69,9 +84,6 @@ func (s *Store) Save(ctx context.Context, upload io.Reader) (uuid.UUID, error) {
 	profile, err := s.decodeWithinBudget(ctx, data)
 	if err != nil {
 		return uuid.Nil, err
-	}
-	if err := os.MkdirAll(s.directory, 0o750); err != nil {
-		return uuid.Nil, fmt.Errorf("create UPLOAD_DIRECTORY: %w", err)
 	}
 	photoID := uuid.New()
 	err = errors.Join(

@@ -11,6 +11,7 @@ import (
 	"image/jpeg"
 	"image/png"
 	"os"
+	"path/filepath"
 	"slices"
 	"testing"
 
@@ -179,4 +180,21 @@ func TestReadStaysInsideDirectory(t *testing.T) {
 	_, err := photo.NewStore("testdata").Read("../store.go")
 
 	assert.ErrorIs(t, err, apperror.ErrNotFound)
+}
+
+func TestPrepareDirectoryCreatesAnEmptyDirectory(t *testing.T) {
+	directory := filepath.Join(t.TempDir(), "uploads")
+
+	require.NoError(t, photo.NewStore(directory).PrepareDirectory())
+
+	entries, err := os.ReadDir(directory)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
+}
+
+func TestPrepareDirectoryRefusesAFile(t *testing.T) {
+	path := filepath.Join(t.TempDir(), "uploads")
+	require.NoError(t, os.WriteFile(path, nil, 0o600))
+
+	assert.Error(t, photo.NewStore(path).PrepareDirectory())
 }

@@ -3,7 +3,6 @@ package provider
 import (
 	"context"
 	"errors"
-	"fmt"
 	"slices"
 	"time"
 
@@ -19,8 +18,6 @@ var (
 	ErrAlreadyHidden          = errors.New("the provider is already hidden")
 	ErrUnconfirmedAppointment = errors.New("an appointment was made after the list was shown; run the command again")
 )
-
-const withdrawalReason = "The owner deleted their account."
 
 // ListFutureAppointments returns the appointments that hiding providerID would cancel.
 func (s *Service) ListFutureAppointments(ctx context.Context, providerID uuid.UUID) ([]appointment.Future, error) {
@@ -74,25 +71,4 @@ func hideLocked(
 		return err
 	}
 	return appointment.CancelFutureAtProvider(ctx, tx, now, current.ID)
-}
-
-// Withdraw hides the profile of a deleted account and erases its photo, licence number and free text.
-// The caller removes the files of photoID after tx commits.
-func Withdraw(ctx context.Context, tx pgx.Tx, providerID uuid.UUID, now time.Time) (photoID *uuid.UUID, err error) {
-	if err := Hide(ctx, tx, providerID, withdrawalReason, now); err != nil {
-		return nil, err
-	}
-	batch := &pgx.Batch{}
-	batch.Queue(`SELECT photo_id FROM providers WHERE id = $1`, providerID).
-		QueryRow(func(row pgx.Row) error { return row.Scan(&photoID) })
-	batch.Queue(`
-		UPDATE providers
-		SET photo_id = NULL, licence_number = NULL, description = ''
-		WHERE id = $1`,
-		providerID)
-	batch.Queue(deletePendingChanges, providerID)
-	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return nil, fmt.Errorf("erase provider %s: %w", providerID, err)
-	}
-	return photoID, nil
 }

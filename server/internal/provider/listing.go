@@ -10,6 +10,7 @@ import (
 
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/rowlock"
 )
 
 // ReviewedFields are the fields of a published profile that change only through review.
@@ -75,7 +76,7 @@ func LoadListing(ctx context.Context, db database.Querier, providerID uuid.UUID,
 
 // lockListing locks the row of providerID until tx ends, and returns its listing.
 func lockListing(ctx context.Context, tx pgx.Tx, providerID uuid.UUID, now time.Time) (Listing, error) {
-	if _, err := tx.Exec(ctx, `SELECT FROM providers WHERE id = $1 FOR NO KEY UPDATE`, providerID); err != nil {
+	if err := rowlock.LockProviders(ctx, tx, providerID); err != nil {
 		return Listing{}, err
 	}
 	return LoadListing(ctx, tx, providerID, now)

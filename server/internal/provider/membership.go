@@ -11,6 +11,7 @@ import (
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/rowlock"
 )
 
 // MaxProfilesPerAccount limits the active professional and clinic memberships of one user.
@@ -26,7 +27,7 @@ type Membership struct {
 // AddMember makes userID the owner or a manager of providerID, and restores a revoked membership.
 // It locks the user row, and returns ErrProfileLimitReached or ErrAlreadyMember.
 func AddMember(ctx context.Context, tx pgx.Tx, userID, providerID uuid.UUID, now time.Time) (Membership, error) {
-	if err := lockUser(ctx, tx, userID); err != nil {
+	if err := rowlock.LockUser(ctx, tx, userID); err != nil {
 		return Membership{}, err
 	}
 	var profileCount int
@@ -57,18 +58,6 @@ func AddMember(ctx context.Context, tx pgx.Tx, userID, providerID uuid.UUID, now
 		return Membership{}, fmt.Errorf("add user %s to provider %s: %w", userID, providerID, err)
 	}
 	return membership, nil
-}
-
-// lockUser serializes the checks of per-user limits. It returns ErrUnauthorized if the account was just deleted.
-func lockUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
-	result, err := tx.Exec(ctx, `SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, userID)
-	if err != nil {
-		return fmt.Errorf("lock user %s: %w", userID, err)
-	}
-	if result.RowsAffected() == 0 {
-		return apperror.ErrUnauthorized
-	}
-	return nil
 }
 
 // requireEditor allows the members of providerID, and the managers of its clinic while it has no owner.

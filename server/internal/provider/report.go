@@ -12,6 +12,7 @@ import (
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/rowlock"
 	"vizita.app/server/internal/textnorm"
 )
 
@@ -44,7 +45,7 @@ type Report struct {
 func (s *Service) CreateReport(ctx context.Context, actor access.Actor, providerID uuid.UUID, input ReportInput) error {
 	now, details := s.clock.Now(), textnorm.TrimOptional(input.Details)
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		if err := lockUser(ctx, tx, actor.UserID); err != nil {
+		if err := rowlock.LockUser(ctx, tx, actor.UserID); err != nil {
 			return err
 		}
 		var isPublished, isRepeated bool

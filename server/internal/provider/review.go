@@ -41,6 +41,9 @@ type Decision struct {
 // Publish makes a pending or hidden provider public, and applies its pending changes.
 func (s *Service) Publish(ctx context.Context, providerID uuid.UUID, administrator string) (Listing, error) {
 	return s.changeListing(ctx, providerID, func(tx pgx.Tx, current Listing, now time.Time) error {
+		if current.isWithdrawn() {
+			return ErrWithdrawn
+		}
 		submitted := current.getSubmittedFields()
 		decision := Decision{Action: actionPublish, ReviewedFields: submitted, DecidedBy: &administrator, DecidedAt: now}
 		if current.Status == StatusPublished {

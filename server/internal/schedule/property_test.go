@@ -94,7 +94,8 @@ func listReferenceSlots(s scenario) []schedule.Period {
 				isBusy := slices.ContainsFunc(busy, func(period schedule.Period) bool {
 					return period.Start().Before(start.Add(duration)) && period.End().After(start)
 				})
-				if !isBusy && start.Sub(s.now) >= time.Hour {
+				isRepeated := localtime.TimeOfDayOf(start) == localtime.TimeOfDayOf(start.Add(-time.Hour))
+				if !isBusy && !isRepeated && start.Sub(s.now) >= time.Hour {
 					slots = append(slots, schedule.NewPeriod(start, start.Add(duration)))
 				}
 			}

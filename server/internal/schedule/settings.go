@@ -10,6 +10,7 @@ import (
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/database"
+	"vizita.app/server/internal/rowlock"
 )
 
 // Settings is the part of a calendar that repeats every week.
@@ -61,13 +62,13 @@ func (s *Service) UpdateSettings(
 }
 
 // editCalendar runs edit in a transaction that holds the provider's row lock, which bookings also take.
-// It checks the permission of actor under the lock, so that an unlink cannot slip in between.
+// It checks the permission of actor under the lock, so that no unlink commits between the check and the write.
 func (s *Service) editCalendar(
 	ctx context.Context, actor access.Actor, providerID uuid.UUID, edit func(pgx.Tx) error,
 ) error {
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		if _, err := tx.Exec(ctx, `SELECT FROM providers WHERE id = $1 FOR NO KEY UPDATE`, providerID); err != nil {
-			return fmt.Errorf("lock provider %s: %w", providerID, err)
+		if err := rowlock.LockProviders(ctx, tx, providerID); err != nil {
+			return err
 		}
 		if err := actor.RequireCalendar(ctx, tx, providerID); err != nil {
 			return err

@@ -88,7 +88,7 @@ func (c *Calendar) visitSlots(window Window, day day, durationMinutes int, visit
 		hours := day.toPeriod(interval.Start, interval.End)
 		for start := hours.start; start+duration <= hours.end; start += step {
 			slot := Period{start: start, end: start + duration}
-			if window.includesSlot(slot) && !c.isBlocked(day, slot) && !visit(slot) {
+			if window.includesSlot(slot) && !day.repeatsWallTime(start) && !c.isBlocked(day, slot) && !visit(slot) {
 				return
 			}
 		}

@@ -198,3 +198,14 @@ func TestDayIsClosedWithoutHoursOrWhenOffButNotWhenFull(t *testing.T) {
 		{Date: today, IsClosed: true}, {Date: today + 1, IsClosed: true}, {Date: today + 2, IsClosed: false},
 	}, calendar.ListSlots(schedule.NewStaffWindow(fixture.Now, today, 3), 0))
 }
+
+func TestRepeatedHourOfTheAutumnClockChangeIsOfferedOnce(t *testing.T) {
+	window := schedule.NewStaffWindow(fixture.Now, localtime.NewDate(2027, 10, 31), 1)
+
+	var wallTimes []string
+	for _, slot := range newCalendar(1, 4).ListSlots(window, 0)[0].Slots {
+		wallTimes = append(wallTimes, slot.Start().In(localtime.Zone).Format("15:04"))
+	}
+
+	assert.Equal(t, []string{"01:00", "01:30", "02:00", "02:30", "03:00", "03:30"}, wallTimes)
+}

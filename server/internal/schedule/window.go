@@ -87,3 +87,8 @@ func (d day) toInstant(timeOfDay localtime.TimeOfDay) unixMinute {
 func (d day) toPeriod(start, end localtime.TimeOfDay) Period {
 	return Period{start: d.toInstant(start), end: d.toInstant(end)}
 }
+
+// repeatsWallTime reports whether the clocks showed the wall time of instant once before, until they moved back.
+func (d day) repeatsWallTime(instant unixMinute) bool {
+	return d.clockChange <= instant && instant < d.clockChange-d.shiftMinutes
+}

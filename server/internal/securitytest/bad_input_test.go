@@ -111,7 +111,10 @@ func replaceInJSON(t *testing.T, text string, schema *openapi3.Schema, listValue
 		fields := parseObject(t, text)
 		for name, value := range fields {
 			for _, replacement := range replaceInJSON(t, string(value), schema.Properties[name].Value, listValues) {
-				variants = append(variants, setField(fields, name, replacement))
+				// A null counts as an absent field, so it is invalid only in a required one.
+				if replacement != "null" || slices.Contains(schema.Required, name) {
+					variants = append(variants, setField(fields, name, replacement))
+				}
 			}
 		}
 	}

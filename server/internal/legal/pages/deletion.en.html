@@ -17,12 +17,12 @@
     <ul>
       <li>Your email, name, password, phone number, reasons and notes are erased, and you are signed out everywhere.</li>
       <li>Your future appointments and open requests are cancelled, and the doctor or clinic is told.</li>
-      <li>Your professional and clinic profiles are hidden and their photos erased. Their future appointments are cancelled, and the patients are told. A clinic with another manager stays published.</li>
+      <li>Your professional and clinic profiles are hidden, and their name, phone, address, photo and texts are erased. Their future appointments are cancelled, and the patients are told. A clinic with another manager stays published.</li>
     </ul>
   </section>
   <section>
     <h2>What stays</h2>
-    <p>A doctor's calendar keeps the time and service of your appointments, without anything that names you. Patients of a hidden profile still see its name, address and phone on their own past appointments. Read the <a href="privacy?language=en">privacy notice</a>.</p>
+    <p>A doctor's calendar keeps the time and service of your appointments, without anything that names you. Patients of a deleted profile still see the specialty, the city, the service and the name of a clinic on their own appointments. Read the <a href="privacy?language=en">privacy notice</a>.</p>
   </section>
 </main>
 </body>

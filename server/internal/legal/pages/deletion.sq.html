@@ -17,12 +17,12 @@
     <ul>
       <li>Emaili, emri, fjalëkalimi, numri i telefonit, arsyet dhe shënimet tuaja fshihen, dhe çkyçeni nga të gjitha pajisjet.</li>
       <li>Terminet e ardhshme dhe kërkesat e hapura anulohen, dhe mjeku ose klinika njoftohet.</li>
-      <li>Profilet tuaja profesionale dhe të klinikës hiqen nga kërkimi dhe fotot e tyre fshihen. Terminet e tyre të ardhshme anulohen dhe pacientët njoftohen. Klinika që ka edhe një menaxher tjetër mbetet e publikuar.</li>
+      <li>Profilet tuaja profesionale dhe të klinikës hiqen nga kërkimi, dhe emri, telefoni, adresa, fotoja e tekstet e tyre fshihen. Terminet e tyre të ardhshme anulohen dhe pacientët njoftohen. Klinika që ka edhe një menaxher tjetër mbetet e publikuar.</li>
     </ul>
   </section>
   <section>
     <h2>Çfarë mbetet</h2>
-    <p>Kalendari i mjekut e ruan orën dhe shërbimin e termineve tuaja, pa asgjë që ju identifikon. Pacientët e një profili të hequr e shohin ende emrin, adresën dhe telefonin e tij te terminet e tyre të kaluara. Lexoni <a href="privacy?language=sq">njoftimin për privatësinë</a>.</p>
+    <p>Kalendari i mjekut e ruan orën dhe shërbimin e termineve tuaja, pa asgjë që ju identifikon. Pacientët e një profili të fshirë i shohin ende te terminet e tyre specialitetin, qytetin, shërbimin dhe emrin e klinikës. Lexoni <a href="privacy?language=sq">njoftimin për privatësinë</a>.</p>
   </section>
 </main>
 </body>

@@ -2,6 +2,7 @@ package search
 
 import (
 	"slices"
+	"sync"
 
 	"github.com/RoaringBitmap/roaring/v2"
 	"github.com/google/uuid"
@@ -31,7 +32,8 @@ type index struct {
 }
 
 func newIndex(entries []entry, catalog *catalog.Catalog, clock clock.Clock) *index {
-	slices.SortFunc(entries, func(a, b entry) int { return compareListings(a.listing, b.listing) })
+	// A rebuild passes the previous order plus a few entries, which the stable sort merges in linear time.
+	slices.SortStableFunc(entries, func(a, b entry) int { return compareListings(a.listing, b.listing) })
 	x := &index{
 		listings:      make([]*Listing, len(entries)),
 		positionsByID: make(map[uuid.UUID]uint32, len(entries)),
@@ -46,9 +48,11 @@ func newIndex(entries []entry, catalog *catalog.Catalog, clock clock.Clock) *ind
 		x.addListing(uint32(position), entry.listing)
 		calendars[position] = entry.calendar
 	}
-	x.vocabulary = newVocabulary(x, catalog)
-	x.locations = newLocationTree(x.listings)
-	x.nextSlots = newNextSlots(calendars, clock)
+	var group sync.WaitGroup
+	group.Go(func() { x.vocabulary = newVocabulary(x, catalog) })
+	group.Go(func() { x.locations = newLocationTree(x.listings) })
+	group.Go(func() { x.nextSlots = newNextSlots(calendars, clock) })
+	group.Wait()
 	return x
 }
 

@@ -8,7 +8,8 @@ import {EmergencyBanner} from './Emergency';
 import {EmptyState} from './EmptyState';
 import {HeaderPanel} from './Header';
 import {Logo} from './Logo';
-import {Screen, ScrollContent} from './Screen';
+import {Screen} from './Screen';
+import {ScrollContent} from './ScrollContent';
 
 function CrashScreen({onRetry}: {onRetry(): void}) {
   const {t} = useTranslation();

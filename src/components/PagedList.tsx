@@ -5,14 +5,13 @@ import {spacing} from '../theme';
 import {ErrorState} from './EmptyState';
 import {ErrorNotice} from './Notice';
 import {StaleNotice, type QueryState} from './QueryContent';
-import {useContentInset} from './Screen';
+import {useScreenLayout} from './Screen';
 import {CardListSkeleton} from './Skeleton';
 import {useRefreshControl} from './useRefreshControl';
 
 /** The part of an RTK Query infinite query result that a list needs. */
 export interface PagedQueryState extends QueryState<unknown> {
   hasNextPage: boolean;
-  isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage(): unknown;
 }
@@ -52,7 +51,7 @@ export function PagedList<Item extends {id: string}>({
   ...listProps
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
-  const paddingBottom = useContentInset() + spacing.gap;
+  const paddingBottom = useScreenLayout().contentInset + spacing.gap;
   const hasContent = query.currentData !== undefined;
 
   function loadNextPage() {

@@ -1,15 +1,24 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {createContext, useContext, type ReactNode, type Ref} from 'react';
-import {ScrollView, View, type ScrollViewProps} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import {View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../theme';
-import {useRefreshControl} from './useRefreshControl';
 
-const ContentInsetContext = createContext(0);
+const ScreenLayoutContext = createContext({
+  /** The bottom padding that lets content scroll under the home bar and still end clear of it. */
+  contentInset: 0,
+  /** The height that the footer covers above an open keyboard. */
+  footerOverlap: 0,
+});
 
-/** The bottom padding that lets scrolling content pass under the home bar and still end clear of it. */
-export const useContentInset = () => useContext(ContentInsetContext);
+export const useScreenLayout = () => useContext(ScreenLayoutContext);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -18,75 +27,56 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every screen. It shrinks for the keyboard, which keeps the focused field and the footer visible. */
+/** The frame of every screen. Text fields belong in a ScrollContent, which keeps them above the keyboard. */
 export function Screen({header, footer, children}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}>
-      {header}
-      <ContentInsetContext value={footer ? 0 : bottomInset}>
-        <View style={styles.body}>{children}</View>
-      </ContentInsetContext>
-      {footer ? (
-        <View
-          style={[styles.footer, {paddingBottom: bottomInset + spacing.gap}]}>
-          {footer}
-        </View>
-      ) : null}
-    </KeyboardAvoidingView>
+  const hasFooter = Boolean(footer);
+  const layout = useMemo(
+    () =>
+      hasFooter
+        ? {contentInset: 0, footerOverlap: footerHeight}
+        : {contentInset: bottomInset, footerOverlap: 0},
+    [bottomInset, footerHeight, hasFooter],
   );
-}
 
-interface ScrollContentProps extends ScrollViewProps {
-  /** Enables pull to refresh; pass a query's `refetch`. */
-  onRefresh?(): unknown;
-  ref?: Ref<ScrollView>;
-}
-
-/** A scrolling stack of cards with the screen margin. */
-export function ScrollContent({
-  onRefresh,
-  contentContainerStyle,
-  ...props
-}: ScrollContentProps) {
-  const styles = useStyles();
-  const paddingBottom = useContentInset() + spacing.margin;
-  const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      {...props}
-      contentContainerStyle={[
-        styles.content,
-        {paddingBottom},
-        contentContainerStyle,
-      ]}
-    />
+    <View style={styles.screen}>
+      {header}
+      <ScreenLayoutContext value={layout}>
+        <View style={styles.body}>{children}</View>
+      </ScreenLayoutContext>
+      {hasFooter && (
+        // The keyboard covers the tab bar, and with it the footer of a tab.
+        <KeyboardStickyView
+          enabled={!isAboveTabBar}
+          offset={{opened: bottomInset}}
+          style={[styles.footerPanel, {paddingBottom: bottomInset}]}>
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   body: {flex: 1},
-  content: {
-    gap: spacing.gap,
-    paddingHorizontal: spacing.margin,
-    paddingTop: spacing.gap,
+  footerPanel: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
   },
   footer: {
     gap: spacing.small,
     paddingHorizontal: spacing.margin,
-    paddingTop: spacing.gap,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.card,
+    paddingVertical: spacing.gap,
   },
 }));

@@ -1,9 +1,12 @@
 import {useState} from 'react';
-import {RefreshControl} from 'react-native';
+import {RefreshControl, StyleSheet} from 'react-native';
 import {useTheme} from '../theme';
 
 /** Pull to refresh. It spins only for a pull, not for a refresh in the background. */
-export function useRefreshControl(refetch: (() => unknown) | undefined) {
+export function useRefreshControl(
+  refetch: (() => unknown) | undefined,
+  iosColor: 'link' | 'onPrimary' = 'link',
+) {
   const {colors} = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!refetch) {
@@ -20,9 +23,13 @@ export function useRefreshControl(refetch: (() => unknown) | undefined) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={refresh}
-      tintColor={colors.link}
+      tintColor={colors[iosColor]}
       colors={[colors.link]}
       progressBackgroundColor={colors.card}
+      style={styles.aboveContent}
     />
   );
 }
+
+// iOS draws the spinner behind the content, where a header extension would cover it.
+const styles = StyleSheet.create({aboveContent: {zIndex: 1}});

@@ -5,6 +5,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import {Keyboard} from 'react-native';
 
 import type {Focus, Padding} from './camera';
 import {ClusterMarker, getClusterBox} from './ClusterMarker';
@@ -75,6 +76,8 @@ export function ResultsMap<Provider extends MapItem & {name: string}>({
   const selectedProviders = providers.filter(isSelected);
 
   const openCluster = ({point, items, expansionZoom}: Cluster<Provider>) => {
+    // The keyboard of the search field would cover the selection.
+    Keyboard.dismiss();
     if (expansionZoom) {
       clearSelection();
       map.showFocus({

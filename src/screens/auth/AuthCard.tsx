@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, Card, Logo, ScrollContent, Text} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {createStyles, radii, spacing} from '../../theme';
+import {radii, spacing} from '../../theme';
 import type {AuthFlow} from './useAuthFlow';
 
 export interface StepProps {
@@ -20,12 +20,10 @@ interface AuthCardProps {
 
 /** The card of one step, under the logo. */
 export function AuthCard({title, subtitle, footer, children}: AuthCardProps) {
-  const styles = useStyles();
   useAnnouncement(title);
 
   return (
-    <ScrollContent contentContainerStyle={styles.content}>
-      <View style={styles.backdrop} />
+    <ScrollContent headerExtension={176} contentContainerStyle={styles.content}>
       <View style={styles.logo}>
         <Logo large />
       </View>
@@ -57,7 +55,6 @@ export function FooterPrompt({
   label: string;
   onPress(): void;
 }) {
-  const styles = useStyles();
   return (
     <View style={styles.prompt}>
       <Text centered variant="small" color="secondary">
@@ -74,20 +71,8 @@ export function FooterPrompt({
   );
 }
 
-/** The backdrop extends above the content, where iOS shows it while the list bounces. */
-const overscrollHeight = 600;
-const backdropHeight = 176;
-
-const useStyles = createStyles(({colors}) => ({
+const styles = StyleSheet.create({
   content: {paddingTop: 0},
-  backdrop: {
-    position: 'absolute',
-    top: -overscrollHeight,
-    left: 0,
-    right: 0,
-    height: overscrollHeight + backdropHeight,
-    backgroundColor: colors.primary,
-  },
   logo: {alignItems: 'center', paddingBottom: spacing.margin * 2},
   card: {padding: spacing.margin + spacing.tiny, borderRadius: radii.panel},
   heading: {gap: spacing.tiny},
@@ -98,4 +83,4 @@ const useStyles = createStyles(({colors}) => ({
     justifyContent: 'center',
   },
   link: {paddingHorizontal: spacing.tiny},
-}));
+});

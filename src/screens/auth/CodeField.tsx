@@ -88,5 +88,6 @@ const useStyles = createStyles(({colors}) => ({
   },
   activeCell: {borderWidth: 2, borderColor: colors.link},
   invalidCell: {borderColor: colors.error},
-  input: {margin: spacing.tiny, color: colors.text},
+  // The hidden text is tiny, so that a tap on any cell puts the caret after it.
+  input: {margin: spacing.tiny, padding: 0, fontSize: 1, color: colors.text},
 }));

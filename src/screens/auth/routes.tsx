@@ -18,7 +18,8 @@ export const authScreens = (
     <Stack.Screen
       name="SignIn"
       component={SignInScreen}
-      options={{animation: 'slide_from_bottom'}}
+      // The iOS back swipe would close every step at once, and lose a code that was sent.
+      options={{animation: 'slide_from_bottom', gestureEnabled: false}}
     />
   </Stack.Group>
 );

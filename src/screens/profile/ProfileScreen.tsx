@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {getErrorCode} from '../../api';
 import {
   Button,
@@ -18,7 +18,7 @@ import {useProvider} from '../../hooks/useProvider';
 import type {ScreenProps} from '../../navigation/types';
 import {useOpenAsPatient} from '../../navigation/useOpenAsPatient';
 import {useIsOnline} from '../../store/hooks';
-import {createStyles, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {AppointmentButtons} from './AppointmentButtons';
 import {IdentityCard} from './IdentityCard';
 import {ProfileActions} from './ProfileActions';
@@ -74,7 +74,6 @@ function ProfileFooter({providerId}: {providerId: string}) {
 
 export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
   const {providerId} = route.params;
-  const styles = useStyles();
   const query = useProvider(providerId);
   const scrollProps = useRestoredScroll(providerId);
   const isOnline = useIsOnline();
@@ -95,9 +94,9 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
       <ScrollContent
         {...scrollProps}
         testID="profile-scroll"
+        headerExtension={48}
         onRefresh={query.refetch}
         contentContainerStyle={styles.content}>
-        <View style={styles.headerExtension} />
         {provider ? (
           <>
             <ProfileContent
@@ -124,14 +123,4 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
-  content: {paddingTop: spacing.tiny},
-  headerExtension: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    height: 48,
-    backgroundColor: colors.primary,
-  },
-}));
+const styles = StyleSheet.create({content: {paddingTop: spacing.tiny}});

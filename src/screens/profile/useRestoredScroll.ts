@@ -1,28 +1,27 @@
 import {useRef} from 'react';
-import type {
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  ScrollView,
-} from 'react-native';
+import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useAppStore} from '../../store/hooks';
 import {profileScrolled, selectUiState} from '../../store/uiStateSlice';
 
-/** Returns ScrollView props that store a profile's scroll offset and restore it after the process is ended. */
+/** Scroll events come on every frame, and each stored offset is a write to the device. */
+const minStoredDistance = 48;
+
+/** Returns ScrollContent props that store a profile's scroll offset and restore it after the process is ended. */
 export function useRestoredScroll(providerId: string) {
   const store = useAppStore();
-  const ref = useRef<ScrollView>(null);
+  const ref = useRef<KeyboardAwareScrollViewRef>(null);
   const {lastScreen, scrollOffset} = selectUiState(store.getState());
   const pendingOffset = useRef(
     lastScreen?.providerId === providerId ? scrollOffset : 0,
   );
 
   function storeOffset(event: NativeSyntheticEvent<NativeScrollEvent>) {
-    store.dispatch(
-      profileScrolled({
-        scrollOffset: event.nativeEvent.contentOffset.y,
-        savedAt: Date.now(),
-      }),
-    );
+    const {y} = event.nativeEvent.contentOffset;
+    const storedOffset = selectUiState(store.getState()).scrollOffset;
+    if (Math.abs(y - storedOffset) >= minStoredDistance) {
+      store.dispatch(profileScrolled({scrollOffset: y, savedAt: Date.now()}));
+    }
   }
 
   function restoreOffset() {
@@ -32,12 +31,5 @@ export function useRestoredScroll(providerId: string) {
     }
   }
 
-  return {
-    ref,
-    scrollEventThrottle: 250,
-    onScroll: storeOffset,
-    onScrollEndDrag: storeOffset,
-    onMomentumScrollEnd: storeOffset,
-    onContentSizeChange: restoreOffset,
-  };
+  return {ref, onScroll: storeOffset, onContentSizeChange: restoreOffset};
 }

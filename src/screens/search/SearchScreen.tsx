@@ -38,6 +38,11 @@ export function SearchScreen() {
     [navigation, store],
   );
 
+  function toggleMap() {
+    Keyboard.dismiss();
+    setIsMapShown(!isMapShown);
+  }
+
   const Results = isMapShown ? ResultMap : ResultList;
   return (
     <Screen
@@ -45,7 +50,7 @@ export function SearchScreen() {
         <SearchHeader
           nearMe={nearMe}
           isMapShown={isMapShown}
-          onToggleMap={() => setIsMapShown(!isMapShown)}>
+          onToggleMap={toggleMap}>
           <SearchField
             onFocus={() => setIsTyping(true)}
             onSubmit={() => setIsTyping(false)}

@@ -114,3 +114,26 @@ test('the profile and its scroll position return after the process is killed dur
   ).toBeAttached();
   await expect.poll(() => getScrollOffset(page)).toBe(100);
 });
+
+test.describe('a sheet', () => {
+  test.beforeEach(async ({app, page}) => {
+    await app.launch();
+    await page.getByRole('button', {name: 'Emergency numbers'}).click();
+    // Hovering waits until the sheet has stopped moving.
+    await page.getByRole('heading', {name: 'Emergency numbers'}).hover();
+  });
+
+  test('closes on a tap above it', async ({page}) => {
+    await page.mouse.click(200, 100);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
+  test('closes when its title is dragged down', async ({page}) => {
+    await page.mouse.down();
+    await page.mouse.move(200, 800, {steps: 10});
+    await page.mouse.up();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+});

@@ -1,13 +1,16 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, View} from 'react-native';
+import {Modal, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {useReducedMotion} from 'react-native-reanimated';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
 import {createStyles, radii, spacing} from '../theme';
 import {Button} from './Button';
 import {ButtonRow} from './ButtonRow';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {ModalScrollView} from './ModalScrollView';
 import {ErrorNotice} from './Notice';
 import {SectionTitle, Text} from './Text';
 
@@ -27,7 +30,14 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** A question with two answers. It is open while mounted. */
+// The content animates instead of the Modal: iOS refuses to present a modal
+// while another one fades out, and one dialog can replace another.
+const fadeIn = {
+  animationName: {from: {opacity: 0}, to: {opacity: 1}},
+  animationDuration: 150,
+} as const;
+
+/** A question with two answers. It is open while mounted, unless another screen covers its own. */
 export function Dialog({
   icon,
   title,
@@ -43,7 +53,15 @@ export function Dialog({
 }: DialogProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
+  const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsScreenFocused();
+  const isMotionReduced = useReducedMotion();
+
+  function requestClose() {
+    if (!isSubmitting) {
+      onCancel();
+    }
+  }
 
   return (
     <Modal
@@ -51,58 +69,68 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={animationType}
-      onRequestClose={onCancel}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          <View onAccessibilityEscape={onCancel} style={styles.dialog}>
-            <View style={styles.heading}>
-              <IconTile
-                round
-                size={64}
-                icon={icon}
-                tone={destructive ? 'error' : 'info'}
-              />
-              <SectionTitle centered>{title}</SectionTitle>
-              {message ? (
-                <Text centered variant="small" color="secondary">
-                  {message}
-                </Text>
-              ) : null}
+      visible={isScreenFocused}
+      onRequestClose={requestClose}>
+      <Animated.View style={[styles.backdrop, !isMotionReduced && fadeIn]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.container}>
+          <ModalScrollView
+            contentContainerStyle={[
+              styles.content,
+              {
+                paddingTop: insets.top + spacing.margin,
+                paddingBottom: insets.bottom + spacing.margin,
+              },
+            ]}>
+            <View onAccessibilityEscape={requestClose} style={styles.dialog}>
+              <View style={styles.heading}>
+                <IconTile
+                  round
+                  size={64}
+                  icon={icon}
+                  tone={destructive ? 'error' : 'info'}
+                />
+                <SectionTitle centered>{title}</SectionTitle>
+                {message ? (
+                  <Text centered variant="small" color="secondary">
+                    {message}
+                  </Text>
+                ) : null}
+              </View>
+              {children}
+              <ErrorNotice error={error} />
+              <ButtonRow equal>
+                <Button
+                  variant="outlined"
+                  label={cancelLabel ?? t('common.actions.cancel')}
+                  disabled={isSubmitting}
+                  onPress={onCancel}
+                />
+                <Button
+                  variant={destructive ? 'danger' : 'filled'}
+                  label={confirmLabel}
+                  loading={isSubmitting}
+                  onPress={onConfirm}
+                />
+              </ButtonRow>
             </View>
-            {children}
-            <ErrorNotice error={error} />
-            <ButtonRow equal>
-              <Button
-                variant="outlined"
-                label={cancelLabel ?? t('common.actions.cancel')}
-                disabled={isSubmitting}
-                onPress={onCancel}
-              />
-              <Button
-                variant={destructive ? 'danger' : 'filled'}
-                label={confirmLabel}
-                loading={isSubmitting}
-                onPress={onConfirm}
-              />
-            </ButtonRow>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </ModalScrollView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  container: {flex: 1},
   content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.margin,
-    paddingVertical: 48,
   },
   dialog: {
     width: '100%',

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {Dialog} from './Dialog';
 
 /** Asks before the user goes back from a form with unsaved input. Replacing the screen after a save passes. */
@@ -15,6 +16,7 @@ export function DiscardGuard({isDirty}: {isDirty: boolean}) {
 
   usePreventRemove(isDirty, ({data: {action}}) => {
     if (action.type === 'GO_BACK' || action.type === 'POP') {
+      Keyboard.dismiss();
       setBlockedAction(action);
     } else {
       navigation.dispatch(action);

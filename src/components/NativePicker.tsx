@@ -1,11 +1,11 @@
 import {Picker} from '@react-native-picker/picker';
 import {useState, type ReactNode} from 'react';
-import {Keyboard, Platform, View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {createStyles, minTouchSize} from '../theme';
 import {Sheet} from './Sheet';
 import {Touchable} from './Touchable';
 
-export interface PickerOption {
+interface PickerOption {
   value: string;
   label: string;
 }
@@ -44,7 +44,6 @@ function WheelPicker({
   const selectedLabel = options.find(option => option.value === value)?.label;
 
   function openSheet() {
-    Keyboard.dismiss();
     setDraftValue(value);
     setIsOpen(true);
   }

@@ -1,12 +1,16 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createStyles, radii, spacing} from '../theme';
+import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
+import {createStyles, spacing} from '../theme';
 import {Button} from './Button';
+import {ModalScrollView} from './ModalScrollView';
+import {sheetAnimationMs, SheetPanel} from './SheetPanel';
 import {SectionTitle} from './Text';
 
 interface SheetProps {
@@ -24,7 +28,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A toast shows behind a sheet, so show a sheet's errors inside it. */
+/**
+ * It hides while another screen, such as Sign in after a 401, covers its own.
+ * A toast shows behind a sheet, so show a sheet's errors inside it.
+ */
 export function Sheet({
   title,
   isOpen,
@@ -38,58 +45,61 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const animationMs = useReducedMotion() ? 1 : 220;
+  const isScreenFocused = useIsScreenFocused();
+  const animationMs = useReducedMotion() ? 1 : sheetAnimationMs;
+  const header = (
+    <>
+      <SectionTitle style={styles.title}>{title}</SectionTitle>
+      <Button
+        variant="text"
+        label={closeLabel ?? t('common.actions.done')}
+        onPress={onClose}
+      />
+    </>
+  );
 
   return (
     <Modal
       aria-label={title}
-      isVisible={isOpen}
+      isVisible={isOpen && isScreenFocused}
       statusBarTranslucent
       backdropOpacity={1}
-      customBackdrop={
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
-      }
+      customBackdrop={<View style={styles.backdrop} />}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionInTiming={animationMs}
       backdropTransitionOutTiming={1}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      onModalWillShow={Keyboard.dismiss}
+      onModalHide={() => !isOpen && onHidden?.()}
       style={styles.modal}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, {paddingTop: insets.top + spacing.margin}]}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, {paddingBottom: insets.bottom + spacing.gap}]}>
-          <View style={styles.header}>
-            <SectionTitle style={styles.title}>{title}</SectionTitle>
-            <Button
-              variant="text"
-              label={closeLabel ?? t('common.actions.done')}
-              onPress={onClose}
-            />
-          </View>
-          {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && (
-            <View style={[styles.content, styles.footer]}>{footer}</View>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.root}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, {paddingTop: insets.top + spacing.margin}]}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <SheetPanel header={header} onClose={onClose}>
+            {scrollable ? (
+              <ModalScrollView contentContainerStyle={styles.content}>
+                {children}
+              </ModalScrollView>
+            ) : (
+              children
+            )}
+            {footer && (
+              <View style={[styles.content, styles.footer]}>{footer}</View>
+            )}
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -97,19 +107,8 @@ export function Sheet({
 const useStyles = createStyles(({colors}) => ({
   modal: {margin: 0},
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
-  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.small,
-    paddingLeft: spacing.margin,
-  },
+  root: {flex: 1},
+  container: {flex: 1, justifyContent: 'flex-end'},
   title: {flex: 1},
   content: {gap: spacing.gap, paddingHorizontal: spacing.margin},
   footer: {paddingTop: spacing.gap},

@@ -35,6 +35,9 @@ interface RenderAppOptions extends RenderOptions {
 
 const stores: AppStore[] = [];
 
+// The timers of lists and animations then fire only while a test waits, and not outside `act`.
+beforeEach(() => jest.useFakeTimers({doNotFake: ['queueMicrotask']}));
+
 // Unmounting starts the API cache's expiry timers, which would keep Jest running.
 afterEach(async () => {
   cleanup();
@@ -105,6 +108,7 @@ export async function renderComponent(
       </AppProviders>
     ),
   });
+  await act(async () => {});
   return context;
 }
 

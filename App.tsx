@@ -2,7 +2,11 @@ import {useEffect, useState} from 'react';
 import {AppRoot} from './src/AppRoot';
 import {startApp, type AppDependencies, type AppRuntime} from './src/startApp';
 
-export default function App({device, apiUrl, apiAdapter}: AppDependencies) {
+export default function App({
+  device,
+  apiUrl,
+  apiAdapter,
+}: Omit<AppDependencies, 'openSocket'>) {
   const [runtime, setRuntime] = useState<AppRuntime>();
 
   useEffect(() => {

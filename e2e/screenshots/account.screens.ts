@@ -88,3 +88,68 @@ test('settings', async ({app, page, factory, t}) => {
   await pressButton(t('account.password.change'));
   await captureScreen(page, 'settings-password');
 });
+
+test('signing in slowly and offline', async ({app, page, t}) => {
+  const signInButton = page.getByRole('button', {
+    name: t('common.actions.signIn'),
+    exact: true,
+  });
+  await app.launch();
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await signInButton.click();
+  await page
+    .getByRole('textbox', {name: t('auth.email')})
+    .fill(testLogins.patient.email);
+  await page
+    .getByRole('textbox', {name: t('auth.password')})
+    .fill('a password');
+
+  await app.setDeviceState({isOnline: false});
+  await expect(signInButton).toBeDisabled();
+  await captureScreen(page, 'auth-offline');
+
+  await app.setDeviceState({isOnline: true});
+  await app.holdRequests('POST /auth/login');
+  await signInButton.click();
+  await captureScreen(page, 'auth-submitting');
+});
+
+test('a session that expires under a sheet', async ({
+  app,
+  page,
+  factory,
+  t,
+}) => {
+  const pressButton = (name: string) =>
+    page.getByRole('button', {name}).click();
+  await app.launch({actor: await factory.getActor(testLogins.patient.email)});
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await pressButton(t('account.settings.title'));
+  await pressButton(t('auth.name'));
+
+  await app.failRequests('PATCH /me', {status: 401, code: 'unauthorized'});
+  await pressButton(t('common.actions.save'));
+  await expect(page.getByText(t('auth.subtitles.expired'))).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'auth-expired');
+});
+
+test('settings offline and signing out', async ({app, page, factory, t}) => {
+  const pressButton = (name: string) =>
+    page.getByRole('button', {name}).click();
+  await app.launch({actor: await factory.createPatient(), isOnline: false});
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await pressButton(t('account.settings.title'));
+  await captureScreen(page, 'settings-offline');
+
+  await pressButton(t('account.signOut.title'));
+  await captureScreen(page, 'settings-sign-out');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: t('account.signOut.title')})
+    .click();
+  await page.getByRole('tab', {name: t('common.tabs.Account')}).click();
+  await pressButton(t('account.settings.title'));
+  await captureScreen(page, 'settings-guest');
+});

@@ -78,6 +78,11 @@ test('a new team', async ({app, page, factory, t}) => {
 
   await result.click();
   await captureScreen(page, 'team-invite-confirm');
+
+  await page.getByRole('button', {name: t('common.actions.cancel')}).click();
+  await page.getByLabel(t('clinic.invite.search')).fill('Xqzwy');
+  await expect(page.getByText(t('clinic.invite.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'team-invite-empty');
 });
 
 test('a team that fails to load', async ({app, page, factory, t}) => {
@@ -102,6 +107,19 @@ test('the offer of an imported listing', async ({app, page, factory, t}) => {
     page.getByText(t('clinic.invitations.listing.summary')),
   ).toBeVisible();
   await captureScreen(page, 'invitations-listing');
+
+  await page.getByRole('button', {name: t('common.actions.back')}).click();
+  await app.restart();
+  const row = page.getByRole('button', {name: t('clinic.invitations.title')});
+  await expect(row).toBeVisible();
+  await app.failRequests('GET /invitations');
+  const release = await app.holdRequests('GET /invitations');
+  await row.click();
+  await captureScreen(page, 'invitations-loading');
+
+  release();
+  await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'invitations-error');
 });
 
 test('invitations', async ({app, page, factory, t}) => {

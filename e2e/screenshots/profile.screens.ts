@@ -73,6 +73,19 @@ test('reporting a listing', async ({app, page, factory, t}) => {
   await openProfile(page, 'Dr. Arta Krasniqi');
   await page.getByRole('button', {name: t('profile.report.title')}).click();
   await captureScreen(page, 'profile-report');
+
+  await page.getByRole('textbox').fill('Rr. Agim Ramadani 42');
+  await app.failRequests('POST /providers/*/reports');
+  const release = await app.holdRequests('POST /providers/*/reports');
+  await page.getByRole('button', {name: t('profile.report.send')}).click();
+  await captureScreen(page, 'profile-report-submitting');
+
+  release();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'profile-report-error');
+
+  await page.getByRole('button', {name: t('common.actions.back')}).click();
+  await captureScreen(page, 'profile-report-discard');
 });
 
 test('saved doctors', async ({app, page, t}) => {

@@ -87,4 +87,8 @@ test('search offline', async ({app, page, t}) => {
   await app.restart();
   await expect(page.getByTestId('result-card').first()).toBeVisible();
   await captureScreen(page, 'search-offline');
+
+  await page.getByRole('button', {name: t('search.map'), exact: true}).click();
+  await expect(page.getByTestId('map-tile').first()).toBeAttached();
+  await captureScreen(page, 'search-map-offline');
 });

@@ -85,6 +85,8 @@ export function ChipFace({
         weight="medium"
         color={appearance.foreground}
         numberOfLines={1}
+        // A header neither scrolls nor wraps.
+        maxFontSizeMultiplier={surface === 'header' ? 1.3 : 2}
         style={styles.label}>
         {label}
       </Text>
@@ -144,7 +146,12 @@ export function ChipStrip({
 }
 
 const styles = StyleSheet.create({
-  target: {minHeight: minTouchSize, maxWidth: '100%', justifyContent: 'center'},
+  target: {
+    minHeight: minTouchSize,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.tiny,
+  },
   face: {
     minHeight: 36,
     flexDirection: 'row',

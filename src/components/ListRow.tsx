@@ -14,6 +14,8 @@ export interface ListRowProps extends Pick<
   description?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Shows beside the texts, or below them where it would make them wrap. */
+  badge?: ReactNode;
   /** Replaces the icon tile, with an avatar for example. */
   leading?: ReactNode;
   /** Defaults to a chevron on a row with `onPress`, where it must not be a control. */
@@ -26,6 +28,7 @@ export function ListRow({
   description,
   icon,
   tone,
+  badge,
   leading,
   trailing,
   onPress,
@@ -36,17 +39,20 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
-        <Text
-          weight="medium"
-          color={touchableProps.disabled ? 'secondary' : titleColor}>
-          {title}
-        </Text>
-        {description ? (
-          <Text variant="small" color="secondary">
-            {description}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text
+            weight="medium"
+            color={touchableProps.disabled ? 'secondary' : titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {description ? (
+            <Text variant="small" color="secondary">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
       </View>
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" size={24} color="secondary" />
@@ -76,5 +82,12 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.small,
   },
-  texts: {flex: 1},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.tiny,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, maxWidth: '100%'},
 });

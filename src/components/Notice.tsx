@@ -53,28 +53,30 @@ export function Notice({
   return (
     <View style={[styles.notice, {backgroundColor: colors[background]}]}>
       <Icon name={icon ?? defaultIcons[tone]} color={foreground} />
-      <View role={isError ? 'alert' : undefined} style={styles.texts}>
-        {title ? (
-          <Text variant="small" weight="bold" color={foreground}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? (
-          <Text variant="small" color={foreground}>
-            {message}
-          </Text>
-        ) : null}
+      <View style={styles.body}>
+        <View role={isError ? 'alert' : undefined} style={styles.texts}>
+          {title ? (
+            <Text variant="small" weight="bold" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="small" color={foreground}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Touchable
+            role="button"
+            onPress={() => action.onPress()}
+            style={styles.action}>
+            <Text variant="small" weight="bold" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable
-          role="button"
-          onPress={() => action.onPress()}
-          style={styles.action}>
-          <Text centered variant="small" weight="bold" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -124,11 +126,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gap,
     borderRadius: radii.control,
   },
-  texts: {flex: 1, paddingVertical: 10},
+  // The action moves below the texts where it would leave them less than their basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: 10,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
   action: {
     minHeight: minTouchSize,
     minWidth: minTouchSize,
-    maxWidth: '36%',
+    maxWidth: '100%',
+    marginVertical: -10,
     justifyContent: 'center',
   },
 });

@@ -4,7 +4,13 @@ import {ListRow, type ListRowProps} from './ListRow';
 
 interface OptionRowProps extends Pick<
   ListRowProps,
-  'title' | 'description' | 'icon' | 'leading' | 'trailing' | 'disabled'
+  | 'title'
+  | 'description'
+  | 'icon'
+  | 'badge'
+  | 'leading'
+  | 'trailing'
+  | 'disabled'
 > {
   selected: boolean;
   /** One of several options that can be selected together. */
@@ -16,7 +22,7 @@ interface OptionRowProps extends Pick<
 export function OptionRow({
   selected,
   multiple,
-  trailing,
+  trailing = <Icon name="circle-outline" size={24} color="control" />,
   ...rowProps
 }: OptionRowProps) {
   const styles = useStyles();
@@ -25,13 +31,7 @@ export function OptionRow({
       {...rowProps}
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={selected}
-      trailing={
-        selected ? (
-          <Icon name="check-circle" size={24} />
-        ) : (
-          (trailing ?? <Icon name="circle-outline" size={24} color="control" />)
-        )
-      }
+      trailing={selected ? <Icon name="check-circle" size={24} /> : trailing}
       style={[styles.row, selected && styles.selected]}
     />
   );

@@ -38,7 +38,7 @@ export function MapControls({frame, zoom, header, footer}: Props) {
 const styles = StyleSheet.create({
   overlay: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
   top: {
-    flexGrow: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.small,

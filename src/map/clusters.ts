@@ -22,7 +22,7 @@ export type Cluster<Item> = {
   expansionZoom?: number;
 };
 
-export type ClusterIndex<Item> = Supercluster<{item: Item}>;
+type ClusterIndex<Item> = Supercluster<{item: Item}>;
 
 const CLUSTER_RADIUS = 50;
 

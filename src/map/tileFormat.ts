@@ -29,7 +29,7 @@ export type LineLayer = (typeof LINE_LAYERS)[number];
 export type Layer = AreaLayer | LineLayer;
 export type LabelKind = (typeof LABEL_KINDS)[number];
 
-export type TileLabel = {
+type TileLabel = {
   sq: string;
   /** Absent when it equals `sq`. */
   en?: string;

@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {api, type City, type Specialty} from '../api';
 
-export interface CatalogState {
+interface CatalogState {
   cities: City[];
   specialties: Specialty[];
 }

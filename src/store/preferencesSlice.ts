@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Language} from '../api';
 
-export interface PreferencesState {
+interface PreferencesState {
   /** Null until the user picks one; the app then follows the device. */
   language: Language | null;
 }

@@ -15,7 +15,7 @@ export const uiStateSchema = z.object({
   savedAt: z.number(),
 });
 
-export type UiState = z.infer<typeof uiStateSchema>;
+type UiState = z.infer<typeof uiStateSchema>;
 export type LastScreen = NonNullable<UiState['lastScreen']>;
 
 const initialState: UiState = {lastScreen: null, scrollOffset: 0, savedAt: 0};

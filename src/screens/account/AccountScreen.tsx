@@ -79,11 +79,7 @@ function PracticeMenu({membership}: {membership: Membership}) {
         icon="card-account-details-outline"
         title={t('account.menu.listing')}
         description={t('account.menu.listingHint')}
-        trailing={
-          needsAttention ? (
-            <ReviewStateBadge reviewState={reviewState} />
-          ) : undefined
-        }
+        badge={needsAttention && <ReviewStateBadge reviewState={reviewState} />}
         onPress={() => navigation.navigate('Listing', {providerId})}
       />
       {role === 'clinicManager' && (

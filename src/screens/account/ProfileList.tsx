@@ -42,7 +42,7 @@ export function ProfileList({onSelect}: {onSelect?(): void}) {
   const memberships = useAppSelector(selectMemberships);
   const activeId = useActiveMembership()?.id;
 
-  function select(id: string, name: string) {
+  function selectMembership(id: string, name: string) {
     if (id !== activeId) {
       dispatch(membershipSelected(id));
       showToast(t('account.profiles.switched', {name}));
@@ -54,15 +54,17 @@ export function ProfileList({onSelect}: {onSelect?(): void}) {
     <View role="radiogroup" aria-label={t('account.profiles.title')}>
       {memberships.map(membership => {
         const name = membership.providerName ?? user?.displayName ?? '';
+        const isActive = membership.id === activeId;
         return (
           <OptionRow
             key={membership.id}
             icon={roleIcons[membership.role]}
             title={name}
             description={t(`common.roles.${membership.role}`)}
-            trailing={<MembershipBadge membership={membership} />}
-            selected={membership.id === activeId}
-            onPress={() => select(membership.id, name)}
+            badge={!isActive && <MembershipBadge membership={membership} />}
+            trailing={null}
+            selected={isActive}
+            onPress={() => selectMembership(membership.id, name)}
           />
         );
       })}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Provider, ProviderCard} from '../../api';
 import {
   Button,
@@ -16,7 +16,9 @@ import {spacing} from '../../theme';
 import {getToday, toLocalDate, toLocalTime} from '../../utils/time';
 import {useProviderSubtitle} from './useProviderSubtitle';
 
-const maxLargeNameLength = 30;
+/** Beyond either limit, words would break beside the avatar, so the texts go below it. */
+const maxInlineNameLength = 30;
+const maxInlineFontScale = 1.3;
 
 /** Shows nothing once the change that the server predicted has passed, as on a stored profile. */
 function OpenStatus({provider: {openUntil, opensAt}}: {provider: Provider}) {
@@ -53,17 +55,17 @@ export function IdentityCard({provider}: {provider: Provider | ProviderCard}) {
   const {openDirections, directionsDialog} = useDirections();
   const subtitle = useProviderSubtitle(provider);
   const profile = 'address' in provider ? provider : undefined;
+  const {fontScale} = useWindowDimensions();
+  const isStacked =
+    provider.name.length > maxInlineNameLength ||
+    fontScale > maxInlineFontScale;
 
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
-        <ProviderAvatar provider={provider} size={80} />
+      <View style={[styles.identity, !isStacked && styles.inline]}>
+        <ProviderAvatar provider={provider} size={isStacked ? 56 : 80} />
         <View style={styles.texts}>
-          <Text
-            role="heading"
-            variant={
-              provider.name.length > maxLargeNameLength ? 'title' : 'heading'
-            }>
+          <Text role="heading" variant={isStacked ? 'title' : 'heading'}>
             {provider.name}
           </Text>
           <Text variant="small" weight="medium" color="link">
@@ -103,6 +105,7 @@ export function IdentityCard({provider}: {provider: Provider | ProviderCard}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.margin},
-  identity: {flexDirection: 'row', alignItems: 'center', gap: 14},
-  texts: {flex: 1, gap: 1},
+  identity: {gap: 14},
+  inline: {flexDirection: 'row', alignItems: 'center'},
+  texts: {flexShrink: 1, gap: 1},
 });

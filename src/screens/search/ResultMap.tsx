@@ -89,4 +89,6 @@ export function ResultMap({results, onOpen, children}: ResultMapProps) {
   );
 }
 
-const styles = StyleSheet.create({loadMore: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({
+  loadMore: {alignSelf: 'flex-start', maxWidth: '100%'},
+});

@@ -60,6 +60,7 @@ export function SearchField({onFocus, onSubmit}: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        numberOfLines={1}
         maxLength={maxQueryLength}
         maxFontSizeMultiplier={1.5}
         value={draft.text}

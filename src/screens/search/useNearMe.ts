@@ -3,7 +3,7 @@ import {useDevice} from '../../device';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {filtersChanged, selectSearchFilters} from '../../store/searchSlice';
 
-export type LocationFailure = 'denied' | 'timeout';
+type LocationFailure = 'denied' | 'timeout';
 
 /** Three decimals are about 100 m: enough to sort by distance, too coarse to identify a home. */
 const roundCoordinate = (degrees: number) => Number(degrees.toFixed(3));

@@ -57,7 +57,7 @@ export const common: Translation<typeof english> = {
     openMaps: 'Hap hartën',
   },
   emergency: {
-    prompt: 'Rast urgjent? Mos prisni.',
+    prompt: 'Rast urgjent? Mos\u00a0prisni.',
     call: 'Thirr {{number}}',
     title: 'Numrat e emergjencës',
     general: 'Të gjitha emergjencat',

@@ -1,7 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import {cities, FakeProblem, specialties} from '../../../dev/fakeApi';
+import {
+  buildProvider,
+  cities,
+  FakeProblem,
+  specialties,
+  toProviderSummary,
+} from '../../../dev/fakeApi';
 import type {StandInState} from '../../../dev/standIns';
+import type {ClinicTeam} from '../../api';
 import {selectActiveMembership} from '../../store/sessionSlice';
 import {renderApp} from '../../testing/renderApp';
 import type {EditorTarget} from './routes';
@@ -196,15 +203,46 @@ test('sending is disabled while offline', async () => {
   expect(screen.getByRole('button', {name: 'Send for review'})).toBeDisabled();
 });
 
-test('a manager’s new professional is created under the clinic', async () => {
-  const {fakeApi} = await openSummary({
-    params: {mode: 'createForClinic', clinicId: 'clinic-1'},
+describe('a manager’s new professional', () => {
+  async function openClinicSummary() {
+    const context = await openSummary({
+      params: {mode: 'createForClinic', clinicId: 'clinic-1'},
+    });
+    const team: ClinicTeam = {professionals: [], managers: [], invitations: []};
+    context.fakeApi.on('GET /clinics/:id/team', () => team);
+    return {...context, team};
+  }
+
+  test('is created under the clinic', async () => {
+    const {fakeApi} = await openClinicSummary();
+
+    await pressButton('Send for review');
+
+    await findReviewStatus();
+    expect(
+      fakeApi.listRequests('POST /clinics/clinic-1/professionals'),
+    ).toHaveLength(1);
   });
 
-  await pressButton('Send for review');
+  test('is not created twice by a retry after a lost response', async () => {
+    const {fakeApi, team} = await openClinicSummary();
+    fakeApi.on('POST /clinics/:id/professionals', () => {
+      const provider = toProviderSummary(
+        buildProvider({name: 'Dr. Mira Hoti'}),
+      );
+      team.professionals.push({
+        provider,
+        reviewState: 'inReview',
+        hasOwner: false,
+      });
+      throw new FakeProblem(503, 'unavailable');
+    });
+    await pressButton('Send for review');
+    await screen.findByText(/briefly unavailable/);
 
-  await findReviewStatus();
-  expect(
-    fakeApi.listRequests('POST /clinics/clinic-1/professionals'),
-  ).toHaveLength(1);
+    await pressButton('Send for review');
+
+    await findReviewStatus();
+    expect(team.professionals).toHaveLength(1);
+  });
 });

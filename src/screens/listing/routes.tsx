@@ -20,6 +20,11 @@ export const listingScreens = (
   <Stack.Group>
     <Stack.Screen name="Listing" component={ListingScreen} />
     <Stack.Screen name="ListingPreview" component={ListingPreviewScreen} />
-    <Stack.Screen name="ListingEditor" component={ListingEditorScreen} />
+    {/* The back swipe would leave all steps at once, and compete with panning the pin's map. */}
+    <Stack.Screen
+      name="ListingEditor"
+      component={ListingEditorScreen}
+      options={{gestureEnabled: false}}
+    />
   </Stack.Group>
 );

@@ -38,7 +38,10 @@ export type PhotoChoice =
 export function createListingSchema({isNew}: {isNew: boolean}) {
   return z.object({
     kind: contract.kind,
-    name: trimmedText.pipe(contract.name),
+    // Normalised as the server stores it, so that useCreateClinicProfile can compare the two.
+    name: trimmedText
+      .overwrite(name => name.replace(/\s+/g, ' '))
+      .pipe(contract.name),
     title: trimmedText.pipe(contract.title.unwrap()),
     specialtyIds: contract.specialtyIds,
     licenceNumber: trimmedText

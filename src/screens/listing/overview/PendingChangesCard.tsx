@@ -35,7 +35,7 @@ export function PendingChangesCard({listing}: {listing: Listing}) {
     <Card>
       <SectionTitle>{t('listing.pending.title')}</SectionTitle>
       {changes.map(({label, approved, pending}) => (
-        <View key={label} style={styles.change}>
+        <View accessible key={label} style={styles.change}>
           <Divider />
           <Text variant="caption" color="secondary" style={styles.label}>
             {label}

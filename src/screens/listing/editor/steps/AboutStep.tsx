@@ -8,9 +8,9 @@ import {
   Field,
   FormTextField,
 } from '../../../../components';
+import {toggleItem} from '../../../../utils/toggleItem';
 import {maxDescriptionLength, useListingForm} from '../listingForm';
 import {PhotoCard} from './PhotoCard';
-import {toggleItem} from './toggleItem';
 
 export function AboutStep() {
   const {t} = useTranslation();

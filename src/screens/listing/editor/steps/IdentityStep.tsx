@@ -13,8 +13,8 @@ import {
 } from '../../../../components';
 import {useCatalog} from '../../../../hooks/useCatalog';
 import {useFieldErrorMessage} from '../../../../i18n/useErrorMessage';
+import {toggleItem} from '../../../../utils/toggleItem';
 import {useListingForm} from '../listingForm';
-import {toggleItem} from './toggleItem';
 
 interface IdentityStepProps {
   isNew: boolean;

@@ -128,7 +128,9 @@ test('time off cancels the affected bookings that staff tick', async ({
   await page.getByRole('button', {name: 'Block this time'}).click();
   await page.getByRole('checkbox', {name: 'Besa Çeku'}).click();
   await page.getByLabel('Note to the patients').fill('Closed tomorrow');
-  await page.getByRole('button', {name: 'Save and cancel 1 booking'}).click();
+  await page
+    .getByRole('button', {name: 'Save and cancel 1 appointment'})
+    .click();
 
   await expect
     .poll(() => callApi('GET', '/bookings', {actor: patient}))

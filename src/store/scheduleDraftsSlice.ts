@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import type {Schedule} from '../api';
 import {signedOut} from './actions';
 
@@ -17,6 +17,15 @@ export const scheduleDraftsSlice = createSlice({
     ) {
       state[payload.providerId] = payload.draft;
     },
+    /** An edit that was made while `draft` was being saved stays unsaved. */
+    scheduleDraftSaved(
+      state,
+      {payload}: PayloadAction<{providerId: string; draft: Schedule}>,
+    ) {
+      if (original(state)?.[payload.providerId] === payload.draft) {
+        state[payload.providerId] = undefined;
+      }
+    },
   },
   extraReducers: builder => builder.addCase(signedOut, () => noDrafts),
   selectors: {
@@ -24,5 +33,6 @@ export const scheduleDraftsSlice = createSlice({
   },
 });
 
-export const {scheduleDraftChanged} = scheduleDraftsSlice.actions;
+export const {scheduleDraftChanged, scheduleDraftSaved} =
+  scheduleDraftsSlice.actions;
 export const {selectScheduleDraft} = scheduleDraftsSlice.selectors;

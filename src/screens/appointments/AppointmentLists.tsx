@@ -1,22 +1,13 @@
-import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {api, type AppointmentRequest, type Booking} from '../../api';
-import {
-  EmptyState,
-  PagedList,
-  SectionTitle,
-  type IconName,
-  type PagedQueryState,
-} from '../../components';
+import {EmptyState, type IconName} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {useAppNavigation} from '../../navigation/stack';
-import {spacing} from '../../theme';
 import {toLocalDate} from '../../utils/time';
 import {BookingCard} from './BookingCard';
 import {chainQueries} from './chainQueries';
-import {insertHeadings, type ListEntry} from './insertHeadings';
 import {RequestCard} from './RequestCard';
+import {SectionedList} from './SectionedList';
 import {isRequestOpen} from './useRequestTime';
 
 export type ListName = 'bookings' | 'requests';
@@ -26,44 +17,18 @@ const emptyIcons: Record<ListName, IconName> = {
   requests: 'message-text-outline',
 };
 
-interface SectionedListProps<Item> {
-  name: ListName;
-  query: PagedQueryState;
-  entries: ListEntry<Item>[];
-  renderCard(item: Item): ReactElement;
-}
-
-function SectionedList<Item>({
-  name,
-  query,
-  entries,
-  renderCard,
-}: SectionedListProps<Item>) {
+function EmptyList({name}: {name: ListName}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <PagedList
-      testID={`${name}-list`}
-      query={query}
-      items={entries}
-      renderItem={({item: entry}) =>
-        'item' in entry ? (
-          renderCard(entry.item)
-        ) : (
-          <SectionTitle style={styles.heading}>{entry.heading}</SectionTitle>
-        )
-      }
-      empty={
-        <EmptyState
-          icon={emptyIcons[name]}
-          title={t(`appointments.empty.${name}Title`)}
-          hint={t(`appointments.empty.${name}Hint`)}
-          action={{
-            label: t('appointments.empty.action'),
-            onPress: () => navigation.navigate('Tabs', {screen: 'Search'}),
-          }}
-        />
-      }
+    <EmptyState
+      icon={emptyIcons[name]}
+      title={t(`appointments.empty.${name}Title`)}
+      hint={t(`appointments.empty.${name}Hint`)}
+      action={{
+        label: t('appointments.empty.action'),
+        onPress: () => navigation.navigate('Tabs', {screen: 'Search'}),
+      }}
     />
   );
 }
@@ -84,9 +49,11 @@ export function BookingList() {
 
   return (
     <SectionedList
-      name="bookings"
+      testID="bookings-list"
       query={query}
-      entries={insertHeadings(items, getHeading)}
+      items={items}
+      getHeading={getHeading}
+      empty={<EmptyList name="bookings" />}
       renderCard={booking => (
         <BookingCard booking={booking} isNext={booking === nextBooking} />
       )}
@@ -114,12 +81,12 @@ export function RequestList() {
 
   return (
     <SectionedList
-      name="requests"
+      testID="requests-list"
       query={query}
-      entries={insertHeadings(items, getHeading)}
+      items={items}
+      getHeading={getHeading}
+      empty={<EmptyList name="requests" />}
       renderCard={request => <RequestCard request={request} />}
     />
   );
 }
-
-const styles = StyleSheet.create({heading: {marginBottom: -spacing.tiny}});

@@ -1,21 +1,14 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {api} from '../../api';
 import {flattenPages} from '../../api/pages';
-import {
-  EmptyState,
-  Header,
-  Screen,
-  ScrollContent,
-  SegmentedTabs,
-} from '../../components';
+import {EmptyState, Header, Screen, ScrollContent} from '../../components';
 import {useAppNavigation} from '../../navigation/stack';
 import type {TabRoutes} from '../../navigation/types';
 import {useUser} from '../../store/hooks';
-import {spacing} from '../../theme';
 import {NotificationBell} from '../notifications/NotificationBell';
 import {BookingList, RequestList, type ListName} from './AppointmentLists';
+import {PinnedTabs} from './PinnedTabs';
 
 export function AppointmentsScreen({
   navigation,
@@ -65,16 +58,14 @@ function ListTabs({
       : t('appointments.tabs.requests');
 
   return (
-    <View style={styles.tabs}>
-      <SegmentedTabs
-        options={[
-          {value: 'bookings', label: t('appointments.tabs.bookings')},
-          {value: 'requests', label: requestsLabel},
-        ]}
-        value={list}
-        onChange={onChange}
-      />
-    </View>
+    <PinnedTabs
+      options={[
+        {value: 'bookings', label: t('appointments.tabs.bookings')},
+        {value: 'requests', label: requestsLabel},
+      ]}
+      value={list}
+      onChange={onChange}
+    />
   );
 }
 
@@ -95,7 +86,3 @@ function SignInPrompt() {
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: {paddingHorizontal: spacing.margin, paddingTop: spacing.gap},
-});

@@ -14,7 +14,7 @@ export function DetailsCard({
   return (
     <Card>
       {presentDetails.map(({label, value}) => (
-        <View key={label}>
+        <View accessible key={label}>
           <Text variant="small" color="secondary">
             {label}
           </Text>

@@ -4,8 +4,9 @@ import {api, type Booking} from '../../api';
 import {Button, Card, Icon, showToast, SwitchRow, Text} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
-import {useIsOnline} from '../../store/hooks';
+import {useAppDispatch, useIsOnline} from '../../store/hooks';
 import {createStyles, radii, spacing} from '../../theme';
+import {LateSlotNotice} from '../booking/LateSlotNotice';
 
 /** Offers the earlier time of an alert; one tap moves the booking there. */
 export function EarlierSlotOffer({
@@ -46,6 +47,7 @@ export function EarlierSlotOffer({
           </Text>
         </View>
       </View>
+      <LateSlotNotice start={earlierSlotStart} />
       <Button
         compact
         label={t('appointments.earlierSlot.move')}
@@ -61,18 +63,23 @@ export function EarlierSlotSwitch({booking}: {booking: Booking}) {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const [setAlert, {originalArgs, isError}] =
+  const dispatch = useAppDispatch();
+  const [setAlert, {originalArgs, isLoading}] =
     api.useSetEarlierSlotAlertMutation();
-  const requestedValue = isError
-    ? undefined
-    : originalArgs?.earlierSlotAlertInput.enabled;
+  const requestedValue = isLoading
+    ? originalArgs?.earlierSlotAlertInput.enabled
+    : undefined;
 
   async function changeAlert(enabled: boolean) {
-    const {error} = await setAlert({
+    const {data, error} = await setAlert({
       id: booking.id,
       earlierSlotAlertInput: {enabled},
     });
-    if (error) {
+    if (data) {
+      dispatch(
+        api.util.updateQueryData('getBooking', {id: data.id}, () => data),
+      );
+    } else {
       showToast(getErrorMessage(error), 'warning');
     }
   }

@@ -27,7 +27,7 @@ import {getDefaultContact, toApiFields} from './contactForm';
 import {LateSlotNotice} from './LateSlotNotice';
 import {LoadingScreen} from './LoadingScreen';
 import type {BookingRoutes} from './routes';
-import {isSlotGone} from './SlotsContent';
+import {isSlotGone} from './slotDays';
 import {useIdempotencyKey} from './useIdempotencyKey';
 
 type Params = BookingRoutes['ConfirmBooking'];
@@ -84,7 +84,9 @@ function useBookingForm({providerId, serviceId, slot, draft}: Params) {
       showSuccess(result.data.id);
     } else if (isSlotGone(result.error)) {
       showToast(getErrorMessage(result.error), 'warning');
-      navigation.popTo('SlotPicker', {providerId, serviceId, draft: values});
+      if (navigation.isFocused()) {
+        navigation.popTo('SlotPicker', {providerId, serviceId, draft: values});
+      }
     } else if (applyFieldErrors(form, result.error)) {
       reset();
     }
@@ -124,7 +126,7 @@ function ConfirmationForm({
             priceEur: service?.priceEur,
           }}
         />
-        <LateSlotNotice slot={params.slot} />
+        <LateSlotNotice start={params.slot.start} />
         <ClinicNotice provider={provider} />
         <FormProvider {...form}>
           <Card>

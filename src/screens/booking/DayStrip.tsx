@@ -38,6 +38,7 @@ export function DayStrip({days, selectedDate, onSelect}: DayStripProps) {
     <ScrollView
       ref={scrollView}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={setContentWidth}
       style={styles.strip}>

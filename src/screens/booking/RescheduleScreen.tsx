@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {api, type Booking, type Slot, type SlotDays} from '../../api';
+import {api, type Booking, type Slot} from '../../api';
 import {
   Card,
   Header,
@@ -14,9 +14,11 @@ import {useAppNavigation} from '../../navigation/stack';
 import type {ScreenProps} from '../../navigation/types';
 import {LateSlotNotice} from './LateSlotNotice';
 import {LoadingScreen} from './LoadingScreen';
+import {isSlotGone, omitSlot} from './slotDays';
 import {SlotFooter} from './SlotFooter';
-import {SlotPickerSkeleton, useSlotSelection} from './SlotPicker';
-import {hasSlots, isSlotGone, SlotsContent} from './SlotsContent';
+import {SlotPickerSkeleton} from './SlotPicker';
+import {hasSlots, SlotsContent} from './SlotsContent';
+import {useSlotSelection} from './useSlotSelection';
 
 export function RescheduleScreen({route}: ScreenProps<'Reschedule'>) {
   const {t} = useTranslation();
@@ -32,15 +34,6 @@ export function RescheduleScreen({route}: ScreenProps<'Reschedule'>) {
   );
 }
 
-function omitStart({days}: SlotDays, start: string): SlotDays {
-  return {
-    days: days.map(day => ({
-      ...day,
-      slots: day.slots.filter(slot => slot.start !== start),
-    })),
-  };
-}
-
 function RescheduleSlots({booking}: {booking: Booking}) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormat();
@@ -52,9 +45,9 @@ function RescheduleSlots({booking}: {booking: Booking}) {
   );
   const query = {
     ...slotsQuery,
-    currentData:
-      slotsQuery.currentData &&
-      omitStart(slotsQuery.currentData, booking.start),
+    currentData: slotsQuery.currentData && {
+      days: omitSlot(slotsQuery.currentData.days, booking.start),
+    },
   };
   const selection = useSlotSelection(query.currentData?.days);
   const [rescheduleBooking, {error, isLoading}] =
@@ -67,7 +60,9 @@ function RescheduleSlots({booking}: {booking: Booking}) {
     });
     if (result.data) {
       showToast(t('booking.reschedule.done', {time: formatDateTime(start)}));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } else if (isSlotGone(result.error)) {
       showToast(getErrorMessage(result.error), 'warning');
     }
@@ -79,7 +74,7 @@ function RescheduleSlots({booking}: {booking: Booking}) {
       footer={
         hasSlots(query) && (
           <>
-            {selection.slot && <LateSlotNotice slot={selection.slot} />}
+            {selection.slot && <LateSlotNotice start={selection.slot.start} />}
             <SlotFooter
               slot={selection.slot}
               label={t('booking.reschedule.submit')}

@@ -4,20 +4,11 @@ import type {Slot} from '../../api';
 import {Card, Icon, SectionTitle, Text, Touchable} from '../../components';
 import {createStyles, minTouchSize, radii, spacing} from '../../theme';
 import {toLocalTime} from '../../utils/time';
-
-const noon = '12:00';
+import {getPartOfDay} from './slotDays';
 
 const partsOfDay = [
-  {
-    name: 'morning',
-    icon: 'weather-sunset-up',
-    includes: (time: string) => time < noon,
-  },
-  {
-    name: 'afternoon',
-    icon: 'white-balance-sunny',
-    includes: (time: string) => time >= noon,
-  },
+  {name: 'morning', icon: 'weather-sunset-up'},
+  {name: 'afternoon', icon: 'white-balance-sunny'},
 ] as const;
 
 interface SlotGridProps {
@@ -31,9 +22,11 @@ export function SlotGrid({slots, selectedStart, onSelect}: SlotGridProps) {
   const {t} = useTranslation();
   const styles = useStyles();
 
-  return partsOfDay.map(({name, icon, includes}) => {
+  return partsOfDay.map(({name, icon}) => {
     const title = t(`booking.slots.${name}`);
-    const partSlots = slots.filter(({start}) => includes(toLocalTime(start)));
+    const partSlots = slots.filter(
+      ({start}) => getPartOfDay(toLocalTime(start)) === name,
+    );
     return (
       partSlots.length > 0 && (
         <Card key={name}>

@@ -16,17 +16,6 @@ import {getToday, toLocalDate} from '../../utils/time';
 import {DayStrip, type StripDay} from './DayStrip';
 import {SlotGrid} from './SlotGrid';
 
-/** Holds the chosen start. `slot` is undefined once `days` no longer offers it. */
-export function useSlotSelection(days: SlotDay[] | undefined) {
-  const [selectedStart, setSelectedStart] = useState<string>();
-  return {
-    slot: days
-      ?.flatMap(day => day.slots)
-      .find(({start}) => start === selectedStart),
-    selectSlot: (slot: Slot | undefined) => setSelectedStart(slot?.start),
-  };
-}
-
 interface SlotPickerProps {
   days: SlotDay[];
   selectedStart: string | undefined;

@@ -10,8 +10,9 @@ import {LoadingScreen} from './LoadingScreen';
 import type {BookingRoutes} from './routes';
 import {ServiceChoice} from './ServiceChoice';
 import {SlotFooter} from './SlotFooter';
-import {SlotPickerSkeleton, useSlotSelection} from './SlotPicker';
+import {SlotPickerSkeleton} from './SlotPicker';
 import {hasSlots, SlotsContent} from './SlotsContent';
+import {useSlotSelection} from './useSlotSelection';
 
 export function SlotPickerScreen({route: {params}}: ScreenProps<'SlotPicker'>) {
   const {t} = useTranslation();

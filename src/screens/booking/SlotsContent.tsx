@@ -4,29 +4,22 @@ import {getErrorCode, type SlotDays} from '../../api';
 import {QueryContent, type QueryState} from '../../components';
 import {useLiveSlots} from '../../live';
 import {ContactOptions} from './ContactOptions';
-import {
-  SlotPicker,
-  SlotPickerSkeleton,
-  type useSlotSelection,
-} from './SlotPicker';
-
-/** Whether a write failed because its slot is no longer free. */
-export function isSlotGone(error: unknown): boolean {
-  return ['conflict', 'slot_not_offered'].includes(getErrorCode(error));
-}
+import {listSlots} from './slotDays';
+import {SlotPicker, SlotPickerSkeleton} from './SlotPicker';
+import type {SlotSelection} from './useSlotSelection';
 
 /** Whether `query` gives the patient anything to pick. */
 export function hasSlots({currentData, error}: QueryState<SlotDays>): boolean {
   return (
     getErrorCode(error) !== 'bookings_disabled' &&
-    Boolean(currentData?.days.some(({slots}) => slots.length > 0))
+    listSlots(currentData?.days).length > 0
   );
 }
 
 interface SlotsContentProps {
   provider: ComponentProps<typeof ContactOptions>['provider'];
   query: QueryState<SlotDays>;
-  selection: ReturnType<typeof useSlotSelection>;
+  selection: SlotSelection;
 }
 
 /** A patient's slot picker in every state, kept current while it is open. */
@@ -48,7 +41,7 @@ export function SlotsContent({provider, query, selection}: SlotsContentProps) {
       {({days}) => (
         <SlotPicker
           days={days}
-          selectedStart={selection.slot?.start}
+          selectedStart={selection.selectedStart}
           onSelect={selection.selectSlot}
           empty={
             <ContactOptions

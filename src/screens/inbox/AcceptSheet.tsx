@@ -20,7 +20,7 @@ import {useFormat} from '../../i18n/format';
 import {useFieldErrorMessage} from '../../i18n/useErrorMessage';
 import {spacing} from '../../theme';
 import {getToday, toInstant} from '../../utils/time';
-import {usePreferredTime} from './RequestSummary';
+import {useRequestTime} from '../appointments/useRequestTime';
 import {useAppointmentNames} from './useAppointmentNames';
 import {noteLimit, useNoteForm} from './useNoteForm';
 import {useProposedTime} from './useProposedTime';
@@ -36,7 +36,7 @@ export function AcceptSheet({request, isOpen, onClose}: AcceptSheetProps) {
   const {formatInlineDateTime, formatShortDateTime} = useFormat();
   const getFieldErrorMessage = useFieldErrorMessage();
   const name = useAppointmentNames().getVisitorName(request);
-  const preferredTime = usePreferredTime(request);
+  const {preference} = useRequestTime(request);
   const proposal = useProposedTime(request);
   const proposedStart = toInstant(proposal.date, proposal.time);
   const overlap = api.useGetRequestOverlapQuery(
@@ -69,12 +69,19 @@ export function AcceptSheet({request, isOpen, onClose}: AcceptSheetProps) {
     }
   });
 
+  // A refusal shows only inside the sheet.
+  function closeUnlessSubmitting() {
+    if (!form.formState.isSubmitting) {
+      onClose();
+    }
+  }
+
   return (
     <Sheet
       title={t('inbox.accept.title')}
       closeLabel={t('common.actions.close')}
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={closeUnlessSubmitting}
       footer={
         <SubmitButton
           label={t('inbox.accept.confirm', {
@@ -89,7 +96,7 @@ export function AcceptSheet({request, isOpen, onClose}: AcceptSheetProps) {
       <ListRow
         leading={<Avatar name={name} size={44} />}
         title={name}
-        description={preferredTime}
+        description={preference}
       />
       <View style={styles.row}>
         <View style={styles.date}>
@@ -116,6 +123,9 @@ export function AcceptSheet({request, isOpen, onClose}: AcceptSheetProps) {
       </View>
       {overlap.currentData?.hasOverlap && (
         <Notice tone="warning" message={t('inbox.overlap')} />
+      )}
+      {proposal.isOutsidePreferredDates && (
+        <Notice message={t('inbox.accept.outsidePreferredDates')} />
       )}
       {proposal.suggestedTimes.length > 0 && (
         <Field label={t('inbox.accept.freeTimes')}>

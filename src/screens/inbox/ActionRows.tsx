@@ -6,12 +6,10 @@ import {Button, ButtonRow} from '../../components';
 import {useAppNavigation} from '../../navigation/stack';
 import {useIsOnline} from '../../store/hooks';
 import {spacing} from '../../theme';
-import {CallButton} from './CallButton';
+import {isRequestOpen} from '../appointments/useRequestTime';
+import {CallPatientButton} from './CallPatientButton';
 import type {AppointmentActions} from './useAppointmentActions';
 import {useAppointmentNames, type Appointment} from './useAppointmentNames';
-
-const isFuture = (instant: string | undefined) =>
-  instant !== undefined && Date.parse(instant) > Date.now();
 
 interface ActionRowProps {
   appointment: Appointment;
@@ -22,7 +20,7 @@ interface ActionRowProps {
 function ActionRow({appointment, equal, children}: ActionRowProps) {
   return (
     <View style={styles.row}>
-      <CallButton appointment={appointment} />
+      <CallPatientButton appointment={appointment} />
       <View style={styles.buttons}>
         <ButtonRow equal={equal}>{children}</ButtonRow>
       </View>
@@ -68,7 +66,7 @@ export function RequestActions({
       </ActionRow>
     );
   }
-  return request.status === 'accepted' && isFuture(request.proposedEnd) ? (
+  return isRequestOpen(request) ? (
     <ActionRow appointment={request}>
       <Button
         {...getButtonProps(t('inbox.actions.cancel'))}
@@ -90,7 +88,7 @@ export function BookingActions({
   const navigation = useAppNavigation();
   const getButtonProps = useButtonProps(booking);
 
-  return booking.status === 'confirmed' && isFuture(booking.end) ? (
+  return booking.status === 'confirmed' ? (
     <ActionRow appointment={booking}>
       <Button
         {...getButtonProps(t('inbox.actions.move'))}

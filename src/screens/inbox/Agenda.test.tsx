@@ -2,13 +2,10 @@ import {screen} from '@testing-library/react-native';
 import {buildProvider} from '../../../dev/fakeApi';
 import {getInstant} from '../../../dev/fakeApi/appointmentBuilders';
 import type {Agenda, Provider} from '../../api';
+import {pickDateOrTime, pressControl} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
 import {addDays, getToday} from '../../utils/time';
-import {
-  createPractice,
-  pickDateOrTime,
-  pressControl,
-} from '../schedule/testing/practice';
+import {createPractice} from '../schedule/testing/practice';
 
 /** Tomorrow has a gap from 11:00 to 13:00, then time off. Every other day is empty. */
 async function renderAgenda(fields: Partial<Provider> = {}) {

@@ -8,7 +8,8 @@ import {useIsOnline} from '../../store/hooks';
 import {createStyles, radii, spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {toLocalTime} from '../../utils/time';
-import {AcceptedRequestRow, BookingRow, TimedRow} from './TimedRow';
+import {AcceptedRequestRow, BookingRow} from './AppointmentRows';
+import {TimedRow} from './TimedRow';
 
 interface AgendaEntryProps {
   item: AgendaItem;
@@ -75,7 +76,7 @@ function TimeOff({item: {start, end, reason}, calendarName}: AgendaEntryProps) {
   const title = t('inbox.agenda.timeOff');
   const isAllDay = toLocalTime(start) === toLocalTime(end);
   return (
-    <View style={styles.outline}>
+    <View accessible style={styles.outline}>
       {isAllDay ? (
         <ListRow
           icon="calendar-remove-outline"

@@ -5,8 +5,9 @@ import {
   getInstant,
 } from '../../../dev/fakeApi/appointmentBuilders';
 import type {Booking} from '../../api';
+import {pressControl} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {createPractice, pressControl} from '../schedule/testing/practice';
+import {createPractice} from '../schedule/testing/practice';
 
 const provider = buildProvider();
 
@@ -90,6 +91,17 @@ test('a move that loses its slot says so', async () => {
   await moveToTomorrow('14:00');
 
   expect(await screen.findByText('That time was just taken')).toBeOnTheScreen();
+});
+
+test('picking another time clears the error of a lost slot', async () => {
+  const {fakeApi} = await renderBookings(buildPhoneBooking());
+  fakeApi.fail('PATCH /bookings/:id/reschedule', 409, 'conflict');
+  await moveToTomorrow('14:00');
+  await screen.findByText('That time was just taken');
+
+  await pressControl('radio', '15:00');
+
+  expect(screen.queryByText('That time was just taken')).toBeNull();
 });
 
 test('the detail screen shows a cancelled booking of a deleted account without actions', async () => {

@@ -2,14 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
 import {flattenPages} from '../../api/pages';
-import {Card, EmptyState, PagedList, SectionTitle} from '../../components';
+import {Card, EmptyState} from '../../components';
 import {useFormat} from '../../i18n/format';
 import {toLocalDate} from '../../utils/time';
-import {insertHeadings} from '../appointments/insertHeadings';
+import {SectionedList} from '../appointments/SectionedList';
 import {BookingActions, RequestActions} from './ActionRows';
+import {BookingRow} from './AppointmentRows';
 import {Quote} from './Quote';
 import {RequestSummary} from './RequestSummary';
-import {BookingRow} from './TimedRow';
 import type {AppointmentActions} from './useAppointmentActions';
 
 interface ListProps {
@@ -29,26 +29,21 @@ export function RequestList({
 }: ListProps) {
   const {t} = useTranslation();
   const query = api.useRequestPagesInfiniteQuery({state: 'open', providerId});
-  // Pending requests come first and need no heading.
-  const entries = insertHeadings(flattenPages(query.currentData), ({status}) =>
-    status === 'accepted' ? t('inbox.requests.accepted') : '',
-  ).filter(entry => 'item' in entry || entry.heading);
 
   return (
-    <PagedList
+    <SectionedList
       query={query}
-      items={entries}
+      items={flattenPages(query.currentData)}
       header={header}
-      renderItem={({item: entry}) =>
-        'heading' in entry ? (
-          <SectionTitle>{entry.heading}</SectionTitle>
-        ) : (
-          <Card>
-            <RequestSummary request={entry.item} />
-            <RequestActions request={entry.item} actions={actions} />
-          </Card>
-        )
+      getHeading={({status}) =>
+        status === 'accepted' ? t('inbox.requests.accepted') : undefined
       }
+      renderCard={request => (
+        <Card>
+          <RequestSummary request={request} />
+          <RequestActions request={request} actions={actions} />
+        </Card>
+      )}
       empty={
         <EmptyState
           icon="inbox-outline"
@@ -77,26 +72,20 @@ export function BookingList({
     period: 'upcoming',
     providerId,
   });
-  const entries = insertHeadings(flattenPages(query.currentData), ({start}) =>
-    formatDay(toLocalDate(start)),
-  );
 
   return (
-    <PagedList
+    <SectionedList
       query={query}
-      items={entries}
+      items={flattenPages(query.currentData)}
       header={header}
-      renderItem={({item: entry}) =>
-        'heading' in entry ? (
-          <SectionTitle>{entry.heading}</SectionTitle>
-        ) : (
-          <Card>
-            <BookingRow booking={entry.item} />
-            <Quote text={entry.item.note} />
-            <BookingActions booking={entry.item} actions={actions} />
-          </Card>
-        )
-      }
+      getHeading={({start}) => formatDay(toLocalDate(start))}
+      renderCard={booking => (
+        <Card>
+          <BookingRow booking={booking} />
+          <Quote text={booking.note} />
+          <BookingActions booking={booking} actions={actions} />
+        </Card>
+      )}
       empty={
         <EmptyState
           icon="calendar-blank-outline"

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
-import {Header, IconButton, Screen, SegmentedTabs} from '../../components';
+import {Header, IconButton, Screen} from '../../components';
 import {useAppNavigation} from '../../navigation/stack';
 import {useActiveMembership} from '../../store/hooks';
+import {PinnedTabs} from '../appointments/PinnedTabs';
 import {NotificationBell} from '../notifications/NotificationBell';
 import {CalendarChips} from '../schedule/CalendarChips';
 import {Agenda} from './Agenda';
@@ -34,28 +35,12 @@ export function InboxScreen() {
   }
 
   const header = (
-    <>
-      <SegmentedTabs<InboxView>
-        value={view}
-        onChange={setView}
-        options={[
-          {
-            value: 'requests',
-            label: count
-              ? t('inbox.tabs.requestsWithCount', {count})
-              : t('inbox.tabs.requests'),
-          },
-          {value: 'agenda', label: t('inbox.tabs.agenda')},
-          {value: 'bookings', label: t('inbox.tabs.bookings')},
-        ]}
-      />
-      <CalendarChips
-        calendars={calendars}
-        selectedId={providerId}
-        onSelect={setFilterId}
-        onSelectAll={() => setFilterId(undefined)}
-      />
-    </>
+    <CalendarChips
+      calendars={calendars}
+      selectedId={providerId}
+      onSelect={setFilterId}
+      onSelectAll={() => setFilterId(undefined)}
+    />
   );
   const headerActions = (
     <>
@@ -78,6 +63,20 @@ export function InboxScreen() {
           actions={headerActions}
         />
       }>
+      <PinnedTabs<InboxView>
+        value={view}
+        onChange={setView}
+        options={[
+          {
+            value: 'requests',
+            label: count
+              ? t('inbox.tabs.requestsWithCount', {count})
+              : t('inbox.tabs.requests'),
+          },
+          {value: 'agenda', label: t('inbox.tabs.agenda')},
+          {value: 'bookings', label: t('inbox.tabs.bookings')},
+        ]}
+      />
       {view === 'requests' && (
         <RequestList
           {...{header, providerId, actions}}

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api, type Slot} from '../../api';
 import {
@@ -12,8 +13,10 @@ import {
 } from '../../components';
 import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
+import {getToday} from '../../utils/time';
 import {SlotFooter} from '../booking/SlotFooter';
-import {StaffSlotPicker, useStaffSlotChoice} from './StaffSlotPicker';
+import {useSlotSelection} from '../booking/useSlotSelection';
+import {StaffSlotPicker} from './StaffSlotPicker';
 import {useAppointmentNames} from './useAppointmentNames';
 import {useCallStep} from './useCallStep';
 
@@ -27,16 +30,21 @@ export function MoveBookingScreen({
   const {getVisitorName} = useAppointmentNames();
   const buildCallStep = useCallStep();
   const booking = api.useGetBookingQuery({id}).currentData;
-  const choice = useStaffSlotChoice();
-  const query = api.useListRescheduleSlotsQuery({id, from: choice.fromDate});
-  const [rescheduleBooking, {data: moved, error, isLoading}] =
+  const [fromDate, setFromDate] = useState(getToday);
+  const query = api.useListRescheduleSlotsQuery({id, from: fromDate});
+  const selection = useSlotSelection(query.currentData?.days);
+  const [rescheduleBooking, {data: moved, error, isLoading, originalArgs}] =
     api.useRescheduleBookingMutation();
+  const isSubmittedSlot =
+    originalArgs?.rescheduleInput.start === selection.selectedStart;
 
   async function moveBooking({start}: Slot) {
     const {data} = await rescheduleBooking({id, rescheduleInput: {start}});
     if (data && !data.requiresCall) {
       showToast(t('inbox.move.done', {time: formatInlineDateTime(start)}));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   }
 
@@ -46,9 +54,9 @@ export function MoveBookingScreen({
       footer={
         <SlotFooter
           label={t('inbox.move.submit')}
-          slot={choice.findSlot(query.currentData)}
+          slot={selection.slot}
           loading={isLoading}
-          error={error}
+          error={isSubmittedSlot ? error : undefined}
           onSubmit={moveBooking}
         />
       }>
@@ -66,7 +74,9 @@ export function MoveBookingScreen({
         )}
         <StaffSlotPicker
           query={query}
-          choice={choice}
+          selection={selection}
+          fromDate={fromDate}
+          onChangeFromDate={setFromDate}
           currentStart={booking?.start}
         />
       </ScrollContent>

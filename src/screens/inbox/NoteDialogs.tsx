@@ -7,6 +7,7 @@ import {
   type DialogProps,
 } from '../../components';
 import {useFormat} from '../../i18n/format';
+import {useRequestTime} from '../appointments/useRequestTime';
 import {useAppointmentNames} from './useAppointmentNames';
 import {useCallStep} from './useCallStep';
 import {noteLimit, useNoteForm} from './useNoteForm';
@@ -106,16 +107,13 @@ export function CloseRequestDialog({
   onClose(): void;
 }) {
   const {t} = useTranslation();
-  const {formatDateTime, formatDateRange} = useFormat();
+  const {time} = useRequestTime(request);
   const {getVisitorName} = useAppointmentNames();
   const cancellation = api.useCancelRequestMutation();
   const refusal = api.useDeclineRequestMutation();
-  const {proposedStart, fromDate, toDate} = request;
+  const {proposedStart} = request;
   const action = proposedStart ? 'cancel' : 'decline';
   const [closeRequest, {error}] = proposedStart ? cancellation : refusal;
-  const time = proposedStart
-    ? formatDateTime(proposedStart)
-    : formatDateRange(fromDate, toDate);
 
   async function submitNote(providerNote: string) {
     const {data} = await closeRequest({

@@ -20,7 +20,7 @@ export function PatientHeading({
   const name = getVisitorName(appointment);
   const arranger = describeArranger(appointment);
   return (
-    <View style={styles.row}>
+    <View accessible style={styles.row}>
       <Avatar name={name} size={44} />
       <View style={styles.content}>
         <View style={styles.texts}>

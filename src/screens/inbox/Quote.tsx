@@ -12,7 +12,7 @@ export function Quote({
 }) {
   const styles = useStyles();
   return text ? (
-    <View style={styles.quote}>
+    <View accessible style={styles.quote}>
       {label && (
         <Text variant="caption" weight="medium" color="secondary">
           {label}

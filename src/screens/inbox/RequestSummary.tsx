@@ -2,32 +2,19 @@ import {useTranslation} from 'react-i18next';
 import type {AppointmentRequest} from '../../api';
 import {Badge, IconText, Notice} from '../../components';
 import {useFormat} from '../../i18n/format';
-import {joinDetails} from '../../utils/text';
 import {countDaysBetween, getToday, toLocalDate} from '../../utils/time';
 import {RequestStatusBadge} from '../appointments/StatusBadges';
+import {useRequestTime} from '../appointments/useRequestTime';
 import {PatientHeading} from './PatientHeading';
 import {Quote} from './Quote';
 import {useAppointmentNames} from './useAppointmentNames';
 
-/** "12–15 January · Morning" */
-export function usePreferredTime({
-  fromDate,
-  toDate,
-  partOfDay,
-}: AppointmentRequest) {
-  const {t} = useTranslation();
-  return joinDetails(
-    useFormat().formatDateRange(fromDate, toDate),
-    t(`request.partsOfDay.${partOfDay}`),
-  );
-}
-
 /** The content of a request's card, without its actions. */
 export function RequestSummary({request}: {request: AppointmentRequest}) {
   const {t} = useTranslation();
-  const {formatElapsed, formatDateTime} = useFormat();
+  const {formatElapsed} = useFormat();
   const calendarName = useAppointmentNames().findCalendarName(request);
-  const preferredTime = usePreferredTime(request);
+  const {time} = useRequestTime(request);
   const {proposedStart} = request;
   return (
     <>
@@ -43,7 +30,7 @@ export function RequestSummary({request}: {request: AppointmentRequest}) {
         iconColor="link"
         color="text"
         weight="medium">
-        {proposedStart ? formatDateTime(proposedStart) : preferredTime}
+        {time}
       </IconText>
       {calendarName && (
         <IconText icon="stethoscope" iconColor="link" color="text">

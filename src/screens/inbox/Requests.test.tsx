@@ -6,12 +6,12 @@ import {
   getInstant,
 } from '../../../dev/fakeApi/appointmentBuilders';
 import type {AppointmentRequest} from '../../api';
+import {pickDateOrTime, pressControl} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
+import {addDays, getToday} from '../../utils/time';
 import {
   buildClinicWithProfessional,
   createPractice,
-  pickDateOrTime,
-  pressControl,
 } from '../schedule/testing/practice';
 
 /** Faton Shala's request, beside a booking tomorrow at 10:00. */
@@ -58,6 +58,26 @@ test('accepts a time outside the working hours without blocking it', async () =>
     proposedStart: getInstant(1, '19:15'),
     blockTime: false,
   });
+});
+
+test('proposes a free time when the preferred dates have passed', async () => {
+  const yesterday = addDays(getToday(), -1);
+  await renderRequest({fromDate: yesterday, toDate: yesterday});
+
+  await pressControl('button', 'Accept, Faton Shala');
+
+  expect(await screen.findByRole('radio', {checked: true})).toBeOnTheScreen();
+  expect(screen.getByText(/asked for other dates/)).toBeOnTheScreen();
+});
+
+test('changing the date keeps a picked time', async () => {
+  await renderRequest();
+  await pressControl('button', 'Accept, Faton Shala');
+  await pickDateOrTime(/^Time/, '19:15');
+
+  await pickDateOrTime(/^Date/, addDays(getToday(), 3));
+
+  expect(screen.getByRole('button', {name: 'Time: 19:15'})).toBeOnTheScreen();
 });
 
 test('warns when the proposed time overlaps a booking', async () => {

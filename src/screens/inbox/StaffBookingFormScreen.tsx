@@ -2,12 +2,10 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {api, type Service, type Slot} from '../../api';
+import {api, type Slot} from '../../api';
 import {staffBookingInputSchema} from '../../api/schemas.generated';
 import {
   Card,
-  Chip,
-  ChipStrip,
   DiscardGuard,
   FormTextField,
   Header,
@@ -19,11 +17,14 @@ import {
 import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
 import {applyFieldErrors, createResolver} from '../../utils/forms';
-import {joinDetails} from '../../utils/text';
+import {toLocalDate} from '../../utils/time';
 import {SlotFooter} from '../booking/SlotFooter';
 import {useIdempotencyKey} from '../booking/useIdempotencyKey';
+import {useSlotSelection} from '../booking/useSlotSelection';
 import {CalendarChips} from '../schedule/CalendarChips';
-import {StaffSlotPicker, useStaffSlotChoice} from './StaffSlotPicker';
+import {ServiceChips} from './ServiceChips';
+import {StaffSlotPicker} from './StaffSlotPicker';
+import {getStripStart} from './stripDates';
 
 const {patientName, contactPhone, note} = staffBookingInputSchema.shape;
 const formSchema = z.object({
@@ -43,14 +44,22 @@ export function StaffBookingFormScreen({
   const calendars = api.useListCalendarsQuery().data?.items ?? [];
   const [providerId, setProviderId] = useState(route.params.providerId);
   const [serviceId, setServiceId] = useState<string>();
-  const choice = useStaffSlotChoice(route.params.start);
+  const [fromDate, setFromDate] = useState(() =>
+    getStripStart(toLocalDate(route.params.start ?? Date.now())),
+  );
   const query = api.useListStaffSlotsQuery({
     id: providerId,
-    from: choice.fromDate,
+    from: fromDate,
     serviceId,
   });
-  const [createStaffBooking] = api.useCreateStaffBookingMutation();
-  const [error, setError] = useState<unknown>();
+  const selection = useSlotSelection(
+    query.currentData?.days,
+    route.params.start,
+  );
+  const [createStaffBooking, {error, originalArgs, reset}] =
+    api.useCreateStaffBookingMutation();
+  const isSubmittedSlot =
+    originalArgs?.staffBookingInput.start === selection.selectedStart;
   const form = useForm({
     resolver: createResolver(formSchema),
     defaultValues: {patientName: '', contactPhone: '', note: ''},
@@ -60,7 +69,6 @@ export function StaffBookingFormScreen({
     calendar !== undefined && calendar.provider.status !== 'published';
 
   async function bookSlot({start}: Slot, values: z.infer<typeof formSchema>) {
-    setError(undefined);
     const result = await createStaffBooking({
       id: providerId,
       'Idempotency-Key': idempotencyKey,
@@ -73,9 +81,11 @@ export function StaffBookingFormScreen({
     });
     if (result.data) {
       showToast(t('inbox.form.done', {time: formatInlineDateTime(start)}));
-      navigation.popTo('Tabs');
-    } else if (!applyFieldErrors(form, result.error)) {
-      setError(result.error);
+      if (navigation.isFocused()) {
+        navigation.popTo('Tabs');
+      }
+    } else if (applyFieldErrors(form, result.error)) {
+      reset();
     }
   }
 
@@ -90,9 +100,9 @@ export function StaffBookingFormScreen({
       footer={
         <SlotFooter
           label={t('inbox.form.submit')}
-          slot={isUnpublished ? undefined : choice.findSlot(query.currentData)}
+          slot={isUnpublished ? undefined : selection.slot}
           loading={form.formState.isSubmitting}
-          error={error}
+          error={isSubmittedSlot ? error : undefined}
           onSubmit={slot =>
             form.handleSubmit(values => bookSlot(slot, values))()
           }
@@ -137,7 +147,12 @@ export function StaffBookingFormScreen({
           selectedId={serviceId}
           onSelect={setServiceId}
         />
-        <StaffSlotPicker query={query} choice={choice} />
+        <StaffSlotPicker
+          query={query}
+          selection={selection}
+          fromDate={fromDate}
+          onChangeFromDate={setFromDate}
+        />
         <Card>
           <FormTextField
             optional
@@ -152,34 +167,4 @@ export function StaffBookingFormScreen({
       <DiscardGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
-}
-
-interface ServiceChipsProps {
-  services: Service[];
-  selectedId: string | undefined;
-  onSelect(serviceId: string | undefined): void;
-}
-
-function ServiceChips({services, selectedId, onSelect}: ServiceChipsProps) {
-  const {t} = useTranslation();
-  const {formatDuration} = useFormat();
-  return services.length > 0 ? (
-    <ChipStrip>
-      <Chip
-        role="radio"
-        label={t('booking.service.none')}
-        selected={selectedId === undefined}
-        onPress={() => onSelect(undefined)}
-      />
-      {services.map(({id, name, durationMin}) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={joinDetails(name, formatDuration(durationMin))}
-          selected={id === selectedId}
-          onPress={() => onSelect(id)}
-        />
-      ))}
-    </ChipStrip>
-  ) : null;
 }

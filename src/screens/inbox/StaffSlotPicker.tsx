@@ -1,37 +1,18 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SlotDays} from '../../api';
 import {EmptyState, QueryContent, type QueryState} from '../../components';
-import {getToday, toLocalDate} from '../../utils/time';
+import {getToday} from '../../utils/time';
+import {omitSlot} from '../booking/slotDays';
 import {SlotPicker, SlotPickerSkeleton} from '../booking/SlotPicker';
+import type {SlotSelection} from '../booking/useSlotSelection';
 import {DateButton} from './DateButton';
-import {getStripStart} from './stripDates';
-
-/** The two weeks that a StaffSlotPicker shows, and the start chosen in them. */
-export function useStaffSlotChoice(initialStart?: string) {
-  const [start, setStart] = useState(initialStart);
-  const [fromDate, setFromDate] = useState(() =>
-    getStripStart(toLocalDate(initialStart ?? Date.now())),
-  );
-  return {
-    start,
-    setStart,
-    fromDate,
-    showDate(date: string) {
-      setFromDate(date);
-      setStart(undefined);
-    },
-    /** Undefined once `slotDays` no longer offers the chosen start. */
-    findSlot: (slotDays: SlotDays | undefined) =>
-      slotDays?.days
-        .flatMap(day => day.slots)
-        .find(slot => slot.start === start),
-  };
-}
 
 interface StaffSlotPickerProps {
   query: QueryState<SlotDays>;
-  choice: ReturnType<typeof useStaffSlotChoice>;
+  selection: SlotSelection;
+  /** The first of the 14 days that `query` loads. */
+  fromDate: string;
+  onChangeFromDate(date: string): void;
   /** The start of the booking that is being moved, which is not offered. */
   currentStart?: string;
 }
@@ -39,22 +20,27 @@ interface StaffSlotPickerProps {
 /** The patient's slot picker, without its limit of 14 days. */
 export function StaffSlotPicker({
   query,
-  choice,
+  selection,
+  fromDate,
+  onChangeFromDate,
   currentStart,
 }: StaffSlotPickerProps) {
   const {t} = useTranslation();
+
+  function changeFromDate(date: string) {
+    selection.selectSlot(undefined);
+    onChangeFromDate(date);
+  }
+
   return (
     <>
       <QueryContent query={query} skeleton={<SlotPickerSkeleton />}>
         {({days}) => (
           <SlotPicker
-            key={choice.fromDate}
-            days={days.map(day => ({
-              ...day,
-              slots: day.slots.filter(({start}) => start !== currentStart),
-            }))}
-            selectedStart={choice.start}
-            onSelect={slot => choice.setStart(slot?.start)}
+            key={fromDate}
+            days={omitSlot(days, currentStart)}
+            selectedStart={selection.selectedStart}
+            onSelect={selection.selectSlot}
             empty={
               <EmptyState
                 icon="calendar-remove-outline"
@@ -66,9 +52,9 @@ export function StaffSlotPicker({
         )}
       </QueryContent>
       <DateButton
-        value={choice.fromDate}
+        value={fromDate}
         minimumDate={getToday()}
-        onChange={choice.showDate}
+        onChange={changeFromDate}
       />
     </>
   );

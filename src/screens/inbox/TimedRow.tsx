@@ -1,12 +1,8 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {AppointmentRequest, Booking} from '../../api';
-import {Badge, Icon, Text, Touchable} from '../../components';
-import {useAppNavigation} from '../../navigation/stack';
+import {Text} from '../../components';
 import {minTouchSize, spacing, useTheme, type Colors} from '../../theme';
 import {toLocalTime} from '../../utils/time';
-import {useAppointmentNames} from './useAppointmentNames';
 
 interface TimedRowProps {
   start: string;
@@ -50,77 +46,6 @@ export function TimedRow({
       </View>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
-  );
-}
-
-const chevron = <Icon name="chevron-right" size={24} color="secondary" />;
-
-export function BookingRow({booking}: {booking: Booking}) {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const {getVisitorName, describeArranger, findCalendarName} =
-    useAppointmentNames();
-  return (
-    <Touchable
-      role="button"
-      onPress={() =>
-        navigation.navigate('StaffBookingDetail', {bookingId: booking.id})
-      }>
-      <TimedRow
-        start={booking.start}
-        end={booking.end}
-        dividerColor={booking.status === 'confirmed' ? 'accent' : 'border'}
-        title={getVisitorName(booking)}
-        details={[
-          booking.serviceName ?? t(`inbox.sources.${booking.source}`),
-          describeArranger(booking),
-          findCalendarName(booking),
-        ]}
-        trailing={chevron}
-      />
-    </Touchable>
-  );
-}
-
-interface AcceptedRequestRowProps {
-  request: AppointmentRequest;
-  start: string;
-  end: string;
-}
-
-export function AcceptedRequestRow({
-  request,
-  start,
-  end,
-}: AcceptedRequestRowProps) {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const {getVisitorName, describeArranger, findCalendarName} =
-    useAppointmentNames();
-  return (
-    <Touchable
-      role="button"
-      onPress={() =>
-        navigation.navigate('StaffRequestDetail', {requestId: request.id})
-      }>
-      <TimedRow
-        start={start}
-        end={end}
-        dividerColor={request.hasOverlap ? 'warning' : 'accent'}
-        title={getVisitorName(request)}
-        details={[
-          t('inbox.agenda.acceptedRequest'),
-          describeArranger(request),
-          findCalendarName(request),
-        ]}
-        badge={
-          request.hasOverlap && (
-            <Badge tone="warning" label={t('inbox.agenda.overlaps')} />
-          )
-        }
-        trailing={chevron}
-      />
-    </Touchable>
   );
 }
 

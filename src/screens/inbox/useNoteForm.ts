@@ -8,10 +8,16 @@ const noteSchema = cancellationInputSchema.shape.note.unwrap();
 export const noteLimit = noteSchema.maxLength;
 
 /** A form whose one field is the note that staff send to a patient. */
-export function useNoteForm({isRequired}: {isRequired: boolean}) {
+export function useNoteForm({
+  isRequired,
+  defaultNote = '',
+}: {
+  isRequired: boolean;
+  defaultNote?: string;
+}) {
   const note = noteSchema.trim().min(isRequired ? 1 : 0);
   return useForm({
     resolver: createResolver(z.object({note})),
-    defaultValues: {note: ''},
+    defaultValues: {note: defaultNote},
   });
 }

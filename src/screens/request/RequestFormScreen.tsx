@@ -5,6 +5,7 @@ import {
   Card,
   DiscardGuard,
   FormTextField,
+  generalEmergencyNumber,
   Header,
   Notice,
   ProviderRow,
@@ -28,8 +29,6 @@ import {LoadingScreen} from '../booking/LoadingScreen';
 import {useIdempotencyKey} from '../booking/useIdempotencyKey';
 import {PreferredTimeFields} from './PreferredTimeFields';
 import {getDefaultRequest, requestFormSchema} from './requestForm';
-
-const emergencyNumber = '112';
 
 export function RequestFormScreen({route}: ScreenProps<'RequestForm'>) {
   const {t} = useTranslation();
@@ -59,10 +58,12 @@ function useRequestForm(providerId: string) {
     });
     if (result.data) {
       showToast(t('request.sent'));
-      navigation.popTo('Tabs', {
-        screen: 'Appointments',
-        params: {list: 'requests'},
-      });
+      if (navigation.isFocused()) {
+        navigation.popTo('Tabs', {
+          screen: 'Appointments',
+          params: {list: 'requests'},
+        });
+      }
     } else if (applyFieldErrors(form, result.error)) {
       reset();
     }
@@ -91,6 +92,7 @@ function RequestForm({provider}: {provider: Provider}) {
         <Card list>
           <ProviderRow provider={provider} />
         </Card>
+        <ClinicNotice provider={provider} />
         <Card>
           <SectionTitle>{t('request.when')}</SectionTitle>
           <PreferredTimeFields control={form.control} />
@@ -112,14 +114,13 @@ function RequestForm({provider}: {provider: Provider}) {
             <ContactFields />
           </FormProvider>
         </Card>
-        <ClinicNotice provider={provider} />
         <Notice
           tone="warning"
           icon="alarm-light-outline"
           message={t('common.emergency.notice')}
           action={{
-            label: t('common.emergency.call', {number: emergencyNumber}),
-            onPress: () => dial(emergencyNumber),
+            label: t('common.emergency.call', {number: generalEmergencyNumber}),
+            onPress: () => dial(generalEmergencyNumber),
           }}
         />
       </ScrollContent>

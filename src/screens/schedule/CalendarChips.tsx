@@ -1,9 +1,8 @@
-import {useEffect, useRef, useState, type ComponentRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {View, type ScrollView} from 'react-native';
 import type {Calendar} from '../../api';
-import {Chip} from '../../components';
-import {spacing} from '../../theme';
+import {Chip, ChipStrip} from '../../components';
 
 /** How much of the previous chip stays visible beside the selected one. */
 const previousChipWidth = 64;
@@ -24,7 +23,7 @@ export function CalendarChips({
   onSelectAll,
 }: CalendarChipsProps) {
   const {t} = useTranslation();
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollView = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
   const selectedOffset = offsets[selectedId ?? ''] ?? 0;
 
@@ -38,13 +37,7 @@ export function CalendarChips({
     return null;
   }
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}>
+    <ChipStrip ref={scrollView}>
       {onSelectAll && (
         <Chip
           role="radio"
@@ -68,11 +61,6 @@ export function CalendarChips({
           />
         </View>
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: {flexGrow: 0, marginHorizontal: -spacing.margin},
-  chips: {gap: spacing.small, paddingHorizontal: spacing.margin},
-});

@@ -14,19 +14,18 @@ import {
 } from '../../components';
 import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
+import {toggleItem} from '../../utils/toggleItem';
 import {CheckboxRow} from './CheckboxRow';
-import {useAddTimeOff} from './useScheduleChange';
+import {useAddTimeOff} from './useAddTimeOff';
 
-export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
+export function HolidaysScreen({route}: ScreenProps<'Holidays'>) {
   const {providerId} = route.params;
   const {t} = useTranslation();
   const {formatFullDate} = useFormat();
   const query = api.useListHolidaysQuery();
   const timeOff =
     api.useListBlockedDatesQuery({id: providerId}).currentData?.items ?? [];
-  const change = useAddTimeOff(providerId, () =>
-    navigation.popTo('TimeOff', {providerId}),
-  );
+  const change = useAddTimeOff(providerId);
   const [skippedDates, setSkippedDates] = useState<string[]>([]);
 
   const getName = ({key}: Holiday) => t(`schedule.holidays.names.${key}`);
@@ -62,20 +61,12 @@ export function HolidaysScreen({route, navigation}: ScreenProps<'Holidays'>) {
         />
       );
     }
-    const isSelected = selectedHolidays.includes(holiday);
     return (
       <CheckboxRow
         key={date}
         {...texts}
-        checked={isSelected}
-
-        onPress={() =>
-          setSkippedDates(
-            isSelected
-              ? [...skippedDates, date]
-              : skippedDates.filter(other => other !== date),
-          )
-        }
+        checked={selectedHolidays.includes(holiday)}
+        onPress={() => setSkippedDates(toggleItem(skippedDates, date))}
       />
     );
   }

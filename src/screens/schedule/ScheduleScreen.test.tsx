@@ -1,16 +1,16 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {buildProvider} from '../../../dev/fakeApi';
 import {
   buildBooking,
+  buildRequest,
   getInstant,
 } from '../../../dev/fakeApi/appointmentBuilders';
+import {signedOut} from '../../store/actions';
+import {selectScheduleDraft} from '../../store/scheduleDraftsSlice';
+import {membershipSelected} from '../../store/sessionSlice';
+import {pickDateOrTime, pressControl} from '../../testing/controls';
 import {pickOption, renderApp} from '../../testing/renderApp';
-import {
-  buildClinicWithProfessional,
-  createPractice,
-  pickDateOrTime,
-  pressControl,
-} from './testing/practice';
+import {buildClinicWithProfessional, createPractice} from './testing/practice';
 
 const monday = {weekday: 1, start: '09:00', end: '17:00'};
 
@@ -21,6 +21,7 @@ async function renderSchedule() {
   return {
     ...context,
     provider,
+    memberships: practice.session.memberships,
     getSaved: () => practice.schedules.get(provider.id),
   };
 }
@@ -103,6 +104,60 @@ test('a failed save keeps the draft', async () => {
   expect(screen.getByRole('switch', {name: 'Tuesday'})).toBeChecked();
 });
 
+test('an edit made during a save stays unsaved', async () => {
+  const {fakeApi} = await renderSchedule();
+  const release = fakeApi.hold('PUT /providers/:id/schedule');
+  await pressControl('switch', 'Tuesday');
+  await pressControl('button', 'Save changes');
+
+  await pressControl('switch', 'Friday');
+  release();
+  await screen.findByText('Schedule saved');
+
+  expect(screen.getByRole('switch', {name: 'Friday'})).toBeChecked();
+  expect(screen.getByRole('button', {name: 'Save changes'})).toBeEnabled();
+});
+
+test('a draft survives a switch to another profile and back', async () => {
+  const {store, memberships} = await renderSchedule();
+  await pressControl('switch', 'Tuesday');
+
+  // The patient comes first, then the professional.
+  for (const {id} of memberships) {
+    await act(async () => store.dispatch(membershipSelected(id)));
+  }
+  await pressControl('tab', 'Schedule');
+
+  expect(await screen.findByRole('switch', {name: 'Tuesday'})).toBeChecked();
+});
+
+test('signing out drops a draft', async () => {
+  const {store, provider} = await renderSchedule();
+  await pressControl('switch', 'Tuesday');
+
+  await act(async () => store.dispatch(signedOut()));
+
+  expect(selectScheduleDraft(store.getState(), provider.id)).toBeUndefined();
+});
+
+test('cancels an affected accepted request with the note', async () => {
+  const {fakeApi, provider, user} = await renderSchedule();
+  fakeApi.state.requests.push(
+    buildRequest(provider, undefined, {proposedStart: getInstant(2, '10:00')}),
+  );
+  await pressControl('switch', 'Monday');
+  await pressControl('button', 'Save changes');
+
+  await pressControl('checkbox', /Faton Shala/);
+  await user.paste(screen.getByLabelText('Note to the patients'), 'Closed');
+  await pressControl('button', 'Save and cancel 1 appointment');
+  await screen.findByText('Schedule saved');
+
+  expect(fakeApi.state.requests).toMatchObject([
+    {status: 'cancelled', providerNote: 'Closed'},
+  ]);
+});
+
 test('asks before a manager leaves a calendar with unsaved changes', async () => {
   await renderApp({
     ...createPractice(...buildClinicWithProfessional()),
@@ -143,7 +198,7 @@ describe('with affected bookings', () => {
     );
     await pressControl('switch', 'Monday');
     await pressControl('button', 'Save changes');
-    await screen.findByText('2 bookings are affected');
+    await screen.findByText('2 appointments are affected');
     return {
       ...context,
       listStatuses: () =>
@@ -160,7 +215,7 @@ describe('with affected bookings', () => {
   test('keeps them unless they are ticked', async () => {
     const {listStatuses} = await reviewChange();
 
-    await pressControl('button', 'Save and keep bookings');
+    await pressControl('button', 'Save and keep them');
     await screen.findByText('Schedule saved');
 
     expect(listStatuses()).toEqual(['confirmed', 'confirmed']);
@@ -170,7 +225,7 @@ describe('with affected bookings', () => {
     await reviewChange();
 
     await pressControl('checkbox', /Faton Shala/);
-    await pressControl('button', 'Save and cancel 1 booking');
+    await pressControl('button', 'Save and cancel 1 appointment');
 
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   });
@@ -180,12 +235,27 @@ describe('with affected bookings', () => {
 
     await pressControl('checkbox', /Faton Shala/);
     await user.paste(screen.getByLabelText('Note to the patients'), 'Closed');
-    await pressControl('button', 'Save and cancel 1 booking');
+    await pressControl('button', 'Save and cancel 1 appointment');
 
     expect(
       await screen.findByRole('button', {name: 'Call Faton Shala'}),
     ).toBeOnTheScreen();
     expect(listStatuses()).toEqual(['cancelledByProvider', 'confirmed']);
+  });
+
+  test('going back and saving again keeps the note', async () => {
+    const {user} = await reviewChange();
+    await pressControl('button', 'Select all');
+    await user.paste(screen.getByLabelText('Note to the patients'), 'Closed');
+
+    await pressControl('button', 'Back');
+    await waitFor(() =>
+      expect(screen.queryByText('2 appointments are affected')).toBeNull(),
+    );
+    await pressControl('button', 'Save changes');
+    await pressControl('button', 'Select all');
+
+    expect(screen.getByDisplayValue('Closed')).toBeOnTheScreen();
   });
 
   test('says that the schedule is saved when a cancellation fails', async () => {
@@ -194,10 +264,10 @@ describe('with affected bookings', () => {
 
     await pressControl('button', 'Select all');
     await user.paste(screen.getByLabelText('Note to the patients'), 'Closed');
-    await pressControl('button', 'Save and cancel 2 bookings');
+    await pressControl('button', 'Save and cancel 2 appointments');
 
     expect(
-      await screen.findByText(/saved, but these bookings still stand/),
+      await screen.findByText(/saved, but these appointments still stand/),
     ).toBeOnTheScreen();
   });
 });

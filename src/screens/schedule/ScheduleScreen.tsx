@@ -172,7 +172,7 @@ function ScheduleEditor({
   );
 }
 
-/** A tab keeps its draft while another screen shows, so leaving it only reminds the user. */
+/** A draft outlives a visit to another screen or profile, so leaving only reminds the user. */
 function useUnsavedReminder(isDirty: boolean) {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -19,23 +19,18 @@ import type {ScreenProps} from '../../navigation/types';
 import {createResolver} from '../../utils/forms';
 import {addDays, getToday} from '../../utils/time';
 import {HoursFields} from './HoursFields';
-import {useAddTimeOff} from './useScheduleChange';
+import {useAddTimeOff} from './useAddTimeOff';
 
 const formSchema = blockedDateInputSchema
   .required()
   .extend({isAllDay: z.boolean()});
 type FormValues = z.infer<typeof formSchema>;
 
-export function TimeOffFormScreen({
-  route,
-  navigation,
-}: ScreenProps<'TimeOffForm'>) {
+export function TimeOffFormScreen({route}: ScreenProps<'TimeOffForm'>) {
   const {providerId} = route.params;
   const {t} = useTranslation();
   const getFieldErrorMessage = useFieldErrorMessage();
-  const change = useAddTimeOff(providerId, () =>
-    navigation.popTo('TimeOff', {providerId}),
-  );
+  const change = useAddTimeOff(providerId);
   const today = getToday();
   const form = useForm({
     resolver: createResolver(formSchema),

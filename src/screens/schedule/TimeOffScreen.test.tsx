@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildProvider} from '../../../dev/fakeApi';
 import type {BlockedDateInput, HolidayList} from '../../api';
+import {pickDateOrTime, pressControl} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {createPractice, pickDateOrTime, pressControl} from './testing/practice';
+import {createPractice} from './testing/practice';
 
 async function renderTimeOff(existing?: BlockedDateInput) {
   const provider = buildProvider();
@@ -27,6 +28,7 @@ async function renderTimeOff(existing?: BlockedDateInput) {
     route: {name: 'TimeOff', params: {providerId: provider.id}},
   });
   return {
+    fakeApi,
     getSentBody: () =>
       fakeApi.listRequests('POST /providers/:id/blocked-dates')[0]?.body,
   };
@@ -65,6 +67,20 @@ test('asks before leaving an edited form', async () => {
   await pressControl('button', 'Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a save that ends after the user left does not navigate', async () => {
+  const {fakeApi} = await renderTimeOff();
+  const release = fakeApi.hold('POST /providers/:id/blocked-dates');
+  await pressControl('button', 'Add time off');
+  await pressControl('button', 'Block this time');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Back');
+
+  release();
+  await screen.findByText('Schedule saved');
+
+  expect(screen.getByRole('tab', {name: 'Account'})).toBeSelected();
 });
 
 test('removes time off after confirmation', async () => {

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {api, type BlockedDate} from '../../api';
+import {api, getErrorCode, type BlockedDate} from '../../api';
 import {
   Button,
   Card,
@@ -132,7 +132,8 @@ function RemoveDialog({
       id: timeOff.providerId,
       blockedDateId: timeOff.id,
     });
-    if (!result.error) {
+    // A colleague, or an attempt whose response was lost, may have removed it.
+    if (!result.error || getErrorCode(result.error) === 'not_found') {
       onClose();
     }
   }

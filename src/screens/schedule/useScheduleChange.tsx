@@ -1,43 +1,30 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {api, type BlockedDateInput, type ScheduleChangeInput} from '../../api';
+import type {ScheduleChangeInput} from '../../api';
 import {showToast} from '../../components';
+import {AffectedSheet} from './AffectedSheet';
 import {
-  AffectedBookingsSheet,
-  type AffectedBookings,
-} from './AffectedBookingsSheet';
+  useLoadAffected,
+  type AffectedAppointments,
+} from './useAffectedAppointments';
 
 type SaveChange = () => Promise<unknown>;
 
 /**
- * Saves a change of hours or time off. If it affects bookings, `reviewSheet` lists them first, so render it.
+ * Saves a change of hours or time off. If it affects appointments, `reviewSheet` lists them first, so render it.
  * `onFinish` runs once the change is saved and the sheet has closed.
  */
 export function useScheduleChange(providerId: string, onFinish?: () => void) {
   const {t} = useTranslation();
-  const [listAffectedBookings] = api.useListAffectedBookingsMutation();
+  const loadAffected = useLoadAffected(providerId);
   const [review, setReview] = useState<{
-    affected: AffectedBookings;
+    affected: AffectedAppointments;
     saveChange: SaveChange;
   }>();
+  // The note survives going back from the sheet to adjust the change.
+  const [unsentNote, setUnsentNote] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<unknown>();
-
-  // Every page is loaded now, because the saved hours no longer affect these bookings.
-  async function loadAffected(
-    scheduleChangeInput: ScheduleChangeInput,
-    page = 1,
-  ): Promise<AffectedBookings> {
-    const {items, nextPage, hiddenCount} = await listAffectedBookings({
-      id: providerId,
-      scheduleChangeInput,
-      page,
-    }).unwrap();
-    const later = nextPage
-      ? await loadAffected(scheduleChangeInput, nextPage)
-      : undefined;
-    return {bookings: [...items, ...(later?.bookings ?? [])], hiddenCount};
-  }
 
   function finish() {
     showToast(t('schedule.saved'));
@@ -49,7 +36,7 @@ export function useScheduleChange(providerId: string, onFinish?: () => void) {
     setIsSubmitting(true);
     try {
       const affected = await loadAffected(change);
-      if (affected.bookings.length + affected.hiddenCount > 0) {
+      if (affected.appointments.length + affected.hiddenCount > 0) {
         setReview({affected, saveChange});
       } else {
         await saveChange();
@@ -63,10 +50,12 @@ export function useScheduleChange(providerId: string, onFinish?: () => void) {
   }
 
   const reviewSheet = review && (
-    <AffectedBookingsSheet
+    <AffectedSheet
       {...review}
-      onHidden={isSaved => {
+      defaultNote={unsentNote}
+      onHidden={({isSaved, note}) => {
         setReview(undefined);
+        setUnsentNote(isSaved ? '' : note);
         if (isSaved) {
           finish();
         }
@@ -80,21 +69,5 @@ export function useScheduleChange(providerId: string, onFinish?: () => void) {
     error,
     reviewSheet,
     clearError: () => setError(undefined),
-  };
-}
-
-/** Adds time off to `providerId` through useScheduleChange. */
-export function useAddTimeOff(providerId: string, onFinish: () => void) {
-  const [createBlockedDates] = api.useCreateBlockedDatesMutation();
-  const change = useScheduleChange(providerId, onFinish);
-  return {
-    ...change,
-    addTimeOff: (items: BlockedDateInput[]) =>
-      change.submit({blockedDates: items}, () =>
-        createBlockedDates({
-          id: providerId,
-          blockedDatesInput: {items},
-        }).unwrap(),
-      ),
   };
 }

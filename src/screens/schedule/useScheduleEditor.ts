@@ -1,6 +1,10 @@
-import {useState} from 'react';
 import {api, isApiError, type Schedule, type WeeklyInterval} from '../../api';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {
+  scheduleDraftChanged,
+  scheduleDraftSaved,
+  selectScheduleDraft,
+} from '../../store/scheduleDraftsSlice';
 import {useScheduleChange} from './useScheduleChange';
 import {areSchedulesEqual} from './weeklyHours';
 
@@ -10,14 +14,12 @@ export function useScheduleEditor(providerId: string) {
   const query = api.useGetScheduleQuery({id: providerId});
   const [updateSchedule] = api.useUpdateScheduleMutation();
   const change = useScheduleChange(providerId);
-  // By provider, because another screen can open a different calendar without asking.
-  const [drafts, setDrafts] = useState<Partial<Record<string, Schedule>>>({});
   const saved = query.currentData;
-  const draft = drafts[providerId];
+  const draft = useAppSelector(state => selectScheduleDraft(state, providerId));
 
   function setDraft(schedule: Schedule | undefined) {
     change.clearError();
-    setDrafts(current => ({...current, [providerId]: schedule}));
+    dispatch(scheduleDraftChanged({providerId, draft: schedule}));
   }
 
   async function saveDraft(schedule: Schedule) {
@@ -25,7 +27,7 @@ export function useScheduleEditor(providerId: string) {
     dispatch(
       api.util.updateQueryData('getSchedule', {id: providerId}, () => result),
     );
-    setDraft(undefined);
+    dispatch(scheduleDraftSaved({providerId, draft: schedule}));
   }
 
   /** The server names a refused interval by its index in the draft. */

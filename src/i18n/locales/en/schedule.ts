@@ -60,19 +60,19 @@ export const schedule = {
     },
   },
   affected: {
-    title_one: '{{count}} booking is affected',
-    title_other: '{{count}} bookings are affected',
-    hint: 'Bookings stay unless you cancel them. Tick those to cancel.',
+    title_one: '{{count}} appointment is affected',
+    title_other: '{{count}} appointments are affected',
+    hint: 'Appointments stay unless you cancel them. Tick those to cancel.',
     hidden_one:
-      '{{count}} booking was made outside your clinic. Only the professional can see or cancel it.',
+      '{{count}} appointment was made outside your clinic. Only the professional can see or cancel it.',
     hidden_other:
-      '{{count}} bookings were made outside your clinic. Only the professional can see or cancel them.',
+      '{{count}} appointments were made outside your clinic. Only the professional can see or cancel them.',
     selectAll: 'Select all',
     note: 'Note to the patients',
-    saveAndKeep: 'Save and keep bookings',
-    saveAndCancel_one: 'Save and cancel {{count}} booking',
-    saveAndCancel_other: 'Save and cancel {{count}} bookings',
-    partlyDone: 'The schedule is saved, but these bookings still stand.',
+    saveAndKeep: 'Save and keep them',
+    saveAndCancel_one: 'Save and cancel {{count}} appointment',
+    saveAndCancel_other: 'Save and cancel {{count}} appointments',
+    partlyDone: 'The schedule is saved, but these appointments still stand.',
     callTitle: 'Call these patients',
     callHint:
       'They booked by phone or are due soon, so they may not see the cancellation.',

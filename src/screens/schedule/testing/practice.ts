@@ -1,4 +1,3 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {
   buildProvider,
@@ -52,6 +51,7 @@ export function createPractice(...providers: [Provider, ...Provider[]]) {
     () => ({
       items: fakeApi.state.bookings,
       nextPage: null,
+      requests: fakeApi.state.requests,
       hiddenCount: 0,
     }),
   );
@@ -98,21 +98,4 @@ export function createPractice(...providers: [Provider, ...Provider[]]) {
 export function buildClinicWithProfessional() {
   const clinic = buildProvider({kind: 'clinic', name: 'Klinika Vita'});
   return [clinic, buildProvider({clinicId: clinic.id})] as const;
-}
-
-/** Opens the DateTimeField or DateButton whose label matches `name`, and confirms `value`. */
-export async function pickDateOrTime(name: string | RegExp, value: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-  const input = await screen.findByLabelText(
-    value.includes(':') ? 'HH:MM' : 'YYYY-MM-DD',
-  );
-  fireEvent.changeText(input, value);
-  fireEvent(input, 'submitEditing');
-}
-
-export async function pressControl(
-  role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox',
-  name: string | RegExp,
-) {
-  await userEvent.press(await screen.findByRole(role, {name}));
 }

@@ -4,7 +4,7 @@ import {useLinks} from '../../hooks/useLinks';
 import {useAppointmentNames, type Appointment} from './useAppointmentNames';
 
 /** Dials the patient. It shows nothing if they left no number. */
-export function CallButton({appointment}: {appointment: Appointment}) {
+export function CallPatientButton({appointment}: {appointment: Appointment}) {
   const {t} = useTranslation();
   const {dial} = useLinks();
   const name = useAppointmentNames().getVisitorName(appointment);

@@ -1,45 +1,56 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {api, getErrorCode, type Booking} from '../../api';
 import {FormTextField, Notice, Sheet, SubmitButton} from '../../components';
 import {noteLimit, useNoteForm} from '../inbox/useNoteForm';
-import {CallList, Checklist} from './AffectedBookingLists';
+import {CallList, Checklist} from './AffectedLists';
+import {
+  useCancelAffected,
+  type AffectedAppointment,
+  type AffectedAppointments,
+} from './useAffectedAppointments';
 
-export interface AffectedBookings {
-  bookings: Booking[];
-  /** Bookings that the active membership may not see. */
-  hiddenCount: number;
-}
-
-interface AffectedBookingsSheetProps {
-  affected: AffectedBookings;
+interface AffectedSheetProps {
+  affected: AffectedAppointments;
+  defaultNote: string;
   saveChange(): Promise<unknown>;
-  onHidden(isSaved: boolean): void;
+  onHidden(result: {isSaved: boolean; note: string}): void;
 }
 
-/** Saves a change, cancels the bookings that the user ticks, then lists the patients to phone. */
-export function AffectedBookingsSheet({
-  affected,
+/** Saves a change, cancels the appointments that the user ticks, then lists the patients to phone. */
+export function AffectedSheet({
+  affected: {appointments, hiddenCount},
+  defaultNote,
   saveChange,
   onHidden,
-}: AffectedBookingsSheetProps) {
+}: AffectedSheetProps) {
   const {t} = useTranslation();
-  const [cancelBooking] = api.useCancelBookingMutation();
+  const cancelAppointment = useCancelAffected();
   const [isOpen, setIsOpen] = useState(true);
   const [isSaved, setIsSaved] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [closedIds, setClosedIds] = useState<string[]>([]);
-  const [bookingsToCall, setBookingsToCall] = useState<Booking[]>();
+  const [callList, setCallList] = useState<AffectedAppointment[]>();
   const [error, setError] = useState<unknown>();
-  const openBookings = affected.bookings.filter(
+  const openAppointments = appointments.filter(
     ({id}) => !closedIds.includes(id),
   );
-  const selectedBookings = openBookings.filter(({id}) =>
-    selectedIds.includes(id),
-  );
-  const count = selectedBookings.length;
-  const form = useNoteForm({isRequired: count > 0});
+  const selected = openAppointments.filter(({id}) => selectedIds.includes(id));
+  const count = selected.length;
+  const form = useNoteForm({isRequired: count > 0, defaultNote});
   const {isSubmitting} = form.formState;
+
+  /** Closes the sheet, unless a patient among `cancelledIds` still has to be phoned. */
+  function finishReview(cancelledIds: string[]) {
+    const urgent = appointments.filter(
+      ({id, requiresCall, contactPhone}) =>
+        cancelledIds.includes(id) && requiresCall && contactPhone,
+    );
+    if (urgent.length > 0 && !callList) {
+      setCallList(urgent);
+    } else {
+      setIsOpen(false);
+    }
+  }
 
   // The change is saved first, so that a freed time is never offered to another patient.
   async function saveAndCancel(note: string) {
@@ -47,24 +58,11 @@ export function AffectedBookingsSheet({
       await saveChange();
       setIsSaved(true);
     }
-    for (const {id} of selectedBookings) {
-      const result = await cancelBooking({id, cancellationInput: {note}});
-      if (result.error && getErrorCode(result.error) !== 'appointment_closed') {
-        throw result.error;
-      }
-      setClosedIds(ids => [...ids, id]);
+    for (const appointment of selected) {
+      await cancelAppointment(appointment, note);
+      setClosedIds(ids => [...ids, appointment.id]);
     }
-    const urgentBookings = affected.bookings.filter(
-      booking =>
-        selectedIds.includes(booking.id) &&
-        booking.requiresCall &&
-        booking.contactPhone,
-    );
-    if (urgentBookings.length > 0) {
-      setBookingsToCall(urgentBookings);
-    } else {
-      setIsOpen(false);
-    }
+    finishReview(selectedIds);
   }
 
   const submit = form.handleSubmit(({note}) => {
@@ -76,16 +74,16 @@ export function AffectedBookingsSheet({
     isOpen,
     onClose() {
       if (!isSubmitting) {
-        setIsOpen(false);
+        finishReview(closedIds);
       }
     },
-    onHidden: () => onHidden(isSaved),
+    onHidden: () => onHidden({isSaved, note: form.getValues('note')}),
   };
 
-  if (bookingsToCall) {
+  if (callList) {
     return (
       <Sheet {...sheetProps} title={t('schedule.affected.callTitle')}>
-        <CallList bookings={bookingsToCall} />
+        <CallList appointments={callList} />
       </Sheet>
     );
   }
@@ -93,7 +91,7 @@ export function AffectedBookingsSheet({
     <Sheet
       {...sheetProps}
       title={t('schedule.affected.title', {
-        count: affected.bookings.length + affected.hiddenCount,
+        count: appointments.length + hiddenCount,
       })}
       closeLabel={t(isSaved ? 'common.actions.close' : 'common.actions.back')}
       footer={
@@ -112,14 +110,12 @@ export function AffectedBookingsSheet({
       {isSaved && error !== undefined && (
         <Notice tone="warning" message={t('schedule.affected.partlyDone')} />
       )}
-      {affected.hiddenCount > 0 && (
-        <Notice
-          message={t('schedule.affected.hidden', {count: affected.hiddenCount})}
-        />
+      {hiddenCount > 0 && (
+        <Notice message={t('schedule.affected.hidden', {count: hiddenCount})} />
       )}
-      {openBookings.length > 0 && (
+      {openAppointments.length > 0 && (
         <Checklist
-          bookings={openBookings}
+          appointments={openAppointments}
           selectedIds={selectedIds}
           onChange={setSelectedIds}
         />

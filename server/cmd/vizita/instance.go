@@ -13,7 +13,9 @@ import (
 )
 
 // newInstance assembles an instance on the system clock and the SMTP server of settings.
-func newInstance(ctx context.Context, settings config.Server, pool *pgxpool.Pool, logger *slog.Logger) (*app.App, error) {
+func newInstance(
+	ctx context.Context, settings config.Server, pool *pgxpool.Pool, logger *slog.Logger,
+) (*app.App, error) {
 	return app.New(ctx, settings, app.Dependencies{
 		Pool:   pool,
 		Clock:  clock.System{},

@@ -33,12 +33,13 @@ func (c console) loadProviderView(ctx context.Context, providerID uuid.UUID) (pr
 }
 
 func formatProvider(view providerView) string {
+	decisionHeader := []string{"TIME", "ACTION", "BY", "NAME", "REASON"}
 	return formatProviderFields(view) +
 		formatSection("Pending changes", formatPendingChanges(view)) +
 		formatSection("Services", formatList(view.Services, []string{"NAME", "MINUTES", "EUR"}, formatServiceRow)) +
 		formatSection("Members", formatList(view.Members, []string{"NAME", "EMAIL"}, formatMemberRow)) +
 		formatSection("Open reports", formatReports(view.OpenReports)) +
-		formatSection("Decisions", formatList(view.Decisions, []string{"TIME", "ACTION", "BY", "NAME", "REASON"}, formatDecisionRow))
+		formatSection("Decisions", formatList(view.Decisions, decisionHeader, formatDecisionRow))
 }
 
 func formatSection(heading, table string) string {
@@ -63,7 +64,8 @@ func formatProviderFields(view providerView) string {
 		{"Reason", formatOptional(view.ReviewReason)},
 		{"Licence number", formatOptional(view.LicenceNumber)},
 		{"Phone", view.Phone},
-		{"Address", view.Address + ", " + view.City},
+		{"Address", view.Address},
+		{"City", view.City},
 		{"Pin", fmt.Sprintf("%.5f, %.5f (%s)", view.Lat, view.Lng, view.PinSource)},
 		{"Languages", strings.Join(view.Languages, ", ")},
 		{"Description", strings.ReplaceAll(view.Description, "\n", " ")},

@@ -31,10 +31,6 @@ func runConsole(t *testing.T, store *fixture.Store, stdin string, args ...string
 	return consoleResult{stdout: stdout.String(), stderr: stderr.String(), err: err}
 }
 
-func getProviderStatus(store *fixture.Store, providerID uuid.UUID) string {
-	return fixture.QueryValue[string](store, `SELECT status FROM providers WHERE id = $1`, providerID)
-}
-
 // createBookedProvider books from the system's time, because the console reads the system clock.
 func createBookedProvider(store *fixture.Store) uuid.UUID {
 	providerID := store.CreateProvider(fixture.Provider{})
@@ -110,7 +106,7 @@ func TestProvidersHideListsAppointmentsAndFollowsTheAnswer(t *testing.T) {
 			result := runConsole(t, store, answer, "providers", "hide", providerID.String(), "--reason", "Closed")
 
 			assert.Contains(t, result.stderr, "Faton Shala")
-			assert.Equal(t, expectedStatus, getProviderStatus(store, providerID))
+			assert.Equal(t, expectedStatus, store.GetStatus("providers", providerID))
 		})
 	}
 }
@@ -122,7 +118,7 @@ func TestProvidersHideWithYesDoesNotAsk(t *testing.T) {
 	result := runConsole(t, store, "", "providers", "hide", providerID.String(), "--reason", "Closed", "--yes")
 
 	require.NoError(t, result.err)
-	assert.Equal(t, "hidden", getProviderStatus(store, providerID))
+	assert.Equal(t, "hidden", store.GetStatus("providers", providerID))
 }
 
 func TestReportsResolveClosesAListedReport(t *testing.T) {
@@ -139,7 +135,7 @@ func TestReportsResolveClosesAListedReport(t *testing.T) {
 	assert.JSONEq(t, `[]`, runConsole(t, store, "", "reports", "list", "--json").stdout)
 }
 
-func TestConsoleErrorNamesTheBadArgument(t *testing.T) {
+func TestConsoleErrorNamesTheInvalidArgument(t *testing.T) {
 	store, unknownID := fixture.NewStore(t), uuid.NewString()
 	for commandLine, expected := range map[string]string{
 		"providers show 42":              `ID "42" is not a UUID`,

@@ -23,7 +23,7 @@ func newDeleteUserCommand() *cobra.Command {
 	isConfirmed := command.Flags().BoolP("yes", "y", false, "delete without asking")
 	command.RunE = func(command *cobra.Command, args []string) error {
 		ctx, email := command.Context(), args[0]
-		if !*isConfirmed && !askConfirmation(ctx, command, fmt.Sprintf("Delete the account of %q for good?", email)) {
+		if !*isConfirmed && !askConfirmation(ctx, command, fmt.Sprintf("Permanently delete the account of %q?", email)) {
 			return errNotConfirmed
 		}
 		err := runOnInstance(ctx, func(instance *app.App) error {

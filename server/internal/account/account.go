@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -55,19 +54,6 @@ type Changes struct {
 // GetAccount returns the account of actor.
 func (s *Service) GetAccount(ctx context.Context, actor access.Actor) (Account, error) {
 	return s.loadAccount(ctx, s.pool, actor.UserID)
-}
-
-// GetMembership returns one active membership of actor's user.
-func (s *Service) GetMembership(ctx context.Context, actor access.Actor, membershipID uuid.UUID) (Membership, error) {
-	memberships, err := s.loadMemberships(ctx, s.pool, actor.UserID)
-	if err != nil {
-		return Membership{}, err
-	}
-	index := slices.IndexFunc(memberships, func(membership Membership) bool { return membership.ID == membershipID })
-	if index < 0 {
-		return Membership{}, apperror.ErrNotFound
-	}
-	return memberships[index], nil
 }
 
 // UpdateAccount applies changes to the user of actor.

@@ -29,7 +29,7 @@ func TestBlankDisplayNameIsRefused(t *testing.T) {
 
 	_, err := h.service.UpdateAccount(t.Context(), h.CreatePatient(fixture.User{}), account.Changes{DisplayName: new(" \n")})
 
-	requireFieldError(t, err, "displayName", apperror.Required)
+	fixture.RequireFieldError(t, err, "displayName", apperror.Required)
 }
 
 func TestManagersMembershipCountsUnexpiredRequestsOfLinkedProfessionals(t *testing.T) {
@@ -44,10 +44,10 @@ func TestManagersMembershipCountsUnexpiredRequestsOfLinkedProfessionals(t *testi
 	h.Clock.Advance(7 * day)
 	h.CreateRequest(request)
 
-	membership, err := h.service.GetMembership(t.Context(), manager, manager.MembershipID)
+	loaded, err := h.service.GetAccount(t.Context(), manager)
 
 	require.NoError(t, err)
-	assert.Equal(t, 1, membership.PendingRequestCount)
+	assert.Equal(t, 1, loaded.Memberships[1].PendingRequestCount)
 }
 
 func (h *harness) exportJSON(actor access.Actor) string {

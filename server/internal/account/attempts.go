@@ -15,7 +15,7 @@ type attemptLimit struct {
 	name     string
 	maxCount int
 	window   time.Duration
-	// isPerAddress counts each client address separately, so that a stranger does not use up the owner's attempts.
+	// isPerAddress counts each client address separately, so that one client cannot exhaust the attempts of another.
 	isPerAddress bool
 }
 
@@ -64,7 +64,7 @@ func (s *Service) countAttempt(ctx context.Context, attempt attempt) error {
 	})
 }
 
-// refundAttempt undoes countAttempt. It runs even if the client has left.
+// refundAttempt undoes countAttempt. It runs even if the client has disconnected.
 func (s *Service) refundAttempt(ctx context.Context, attempt attempt) error {
 	for _, limit := range attempt.limits {
 		_, err := s.pool.Exec(context.WithoutCancel(ctx), `

@@ -109,7 +109,7 @@ func (s *Service) verifyCode(ctx context.Context, email, code string) (verifiedC
 	}
 	var codeHash string
 	var isMatch bool
-	// The row lock makes concurrent guesses count one after another.
+	// The row lock makes concurrent attempts count serially.
 	err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		err := tx.QueryRow(ctx, `
 			SELECT code_hash

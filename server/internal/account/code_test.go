@@ -41,14 +41,14 @@ func TestCodeIsHashedAtRest(t *testing.T) {
 func TestEmailWithAHeaderIsRefused(t *testing.T) {
 	err := newHarness(t).service.RequestCode(t.Context(), "ana@example.com\r\nBcc: x@example.com", "en", address)
 
-	requireFieldError(t, err, "email", apperror.InvalidEmail)
+	fixture.RequireFieldError(t, err, "email", apperror.InvalidEmail)
 }
 
 func TestCodeWorksOnceUnderConcurrentUse(t *testing.T) {
 	h := newHarness(t)
 	code := h.requestCode()
 
-	outcomes := countOutcomes(8, func() error { return h.signInWithCode(code) })
+	outcomes := fixture.CountOutcomes(8, func(int) error { return h.signInWithCode(code) })
 
 	assert.Equal(t, map[string]int{"ok": 1, "invalid_code": 7}, outcomes)
 }
@@ -69,10 +69,10 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	assert.ErrorIs(t, h.signInWithCode(code), apperror.ErrInvalidCode)
 }
 
-func TestCodeSurvivesFourWrongAttempts(t *testing.T) {
+func TestCodeStaysValidAfterFourWrongAttempts(t *testing.T) {
 	h := newHarness(t)
 	code := h.requestCode()
-	countOutcomes(4, func() error { return h.signInWithCode(getWrongCode(code)) })
+	fixture.CountOutcomes(4, func(int) error { return h.signInWithCode(getWrongCode(code)) })
 
 	assert.NoError(t, h.signInWithCode(code))
 }
@@ -80,7 +80,7 @@ func TestCodeSurvivesFourWrongAttempts(t *testing.T) {
 func TestFiveWrongAttemptsInvalidateTheCode(t *testing.T) {
 	h := newHarness(t)
 	code := h.requestCode()
-	countOutcomes(5, func() error { return h.signInWithCode(getWrongCode(code)) })
+	fixture.CountOutcomes(5, func(int) error { return h.signInWithCode(getWrongCode(code)) })
 
 	assert.ErrorIs(t, h.signInWithCode(code), apperror.ErrInvalidCode)
 }
@@ -108,22 +108,22 @@ func TestMissingDisplayNameKeepsTheCodeValid(t *testing.T) {
 func TestOneAddressGetsFiveCodesAnHourUnderConcurrency(t *testing.T) {
 	h := newHarness(t)
 
-	outcomes := countOutcomes(8, func() error { return h.service.RequestCode(t.Context(), email, "en", address) })
+	outcomes := fixture.CountOutcomes(8, func(int) error { return h.service.RequestCode(t.Context(), email, "en", address) })
 
 	assert.Equal(t, map[string]int{"ok": 5, "rate_limited": 3}, outcomes)
 }
 
 func TestCodeLimitResetsAfterAnHour(t *testing.T) {
 	h := newHarness(t)
-	countOutcomes(5, func() error { return h.service.RequestCode(t.Context(), email, "en", address) })
+	fixture.CountOutcomes(5, func(int) error { return h.service.RequestCode(t.Context(), email, "en", address) })
 	h.Clock.Advance(time.Hour)
 
 	assert.NoError(t, h.service.RequestCode(t.Context(), email, "en", address))
 }
 
-func TestOneAddressCannotUseUpTheCodesOfAnEmail(t *testing.T) {
+func TestOneAddressCannotExhaustTheCodesOfAnEmail(t *testing.T) {
 	h := newHarness(t)
-	countOutcomes(25, func() error { return h.service.RequestCode(t.Context(), email, "en", otherAddress) })
+	fixture.CountOutcomes(25, func(int) error { return h.service.RequestCode(t.Context(), email, "en", otherAddress) })
 
 	assert.NoError(t, h.service.RequestCode(t.Context(), email, "en", address))
 }
@@ -139,7 +139,7 @@ func TestOneEmailGetsTwentyCodesADay(t *testing.T) {
 	assert.Equal(t, apperror.NewRateLimitError(24*time.Hour), err)
 }
 
-func TestMailOutageDoesNotUseUpCodes(t *testing.T) {
+func TestMailOutageDoesNotCountTowardTheCodeLimit(t *testing.T) {
 	h := newHarness(t)
 	h.mail.SetError(errors.New("connection refused"))
 

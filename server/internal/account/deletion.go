@@ -15,7 +15,7 @@ import (
 	"vizita.app/server/internal/rowlock"
 )
 
-// DeleteAccount cancels and anonymizes the user's appointments, withdraws the profiles that nobody else manages,
+// DeleteAccount cancels and anonymizes the user's appointments, withdraws the profiles without another member,
 // and deletes the user with their memberships and sessions.
 func (s *Service) DeleteAccount(ctx context.Context, actor access.Actor) error {
 	return s.deleteUser(ctx, actor.UserID)
@@ -71,7 +71,7 @@ func (s *Service) deleteUser(ctx context.Context, userID uuid.UUID) error {
 }
 
 // listSolelyManagedProviders returns the providers whose only member is userID, and the ownerless profiles
-// of such a clinic, whose appointments nobody could handle.
+// of such a clinic, whose appointments no member could handle.
 func listSolelyManagedProviders(ctx context.Context, tx pgx.Tx, userID uuid.UUID) ([]uuid.UUID, error) {
 	providerIDs, err := database.QueryColumn[uuid.UUID](ctx, tx, `
 		WITH others AS NOT MATERIALIZED (

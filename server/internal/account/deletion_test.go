@@ -21,12 +21,12 @@ func (h *harness) deleteAccount(actor access.Actor) {
 	require.NoError(h.t, h.service.DeleteAccount(h.t.Context(), actor))
 }
 
-func (h *harness) getStatus(table string, id uuid.UUID) string {
-	return fixture.QueryValue[string](h.Store, "SELECT status FROM "+table+" WHERE id = $1", id)
-}
-
 func (h *harness) listNotificationTypes(actor access.Actor) []string {
-	return fixture.QueryValue[[]string](h.Store, `SELECT array_agg(type) FROM notifications WHERE membership_id = $1`, actor.MembershipID)
+	return fixture.QueryValue[[]string](h.Store, `
+		SELECT array_agg(type)
+		FROM notifications
+		WHERE membership_id = $1`,
+		actor.MembershipID)
 }
 
 func (h *harness) assertNoTableContains(texts ...string) {
@@ -63,7 +63,7 @@ func TestDeletionCancelsFutureBookingsAndNotifiesTheProvider(t *testing.T) {
 
 	h.deleteAccount(patient)
 
-	assert.Equal(t, "cancelledByPatient", h.getStatus("bookings", bookingID))
+	assert.Equal(t, "cancelledByPatient", h.GetStatus("bookings", bookingID))
 	assert.Equal(t, []string{"bookingCancelled"}, h.listNotificationTypes(owner))
 }
 
@@ -71,7 +71,11 @@ func TestDeletionLeavesNoPersonalTextInAnyTable(t *testing.T) {
 	h := newHarness(t)
 	owner, patient, bookingID := h.createBookedProvider()
 	h.CreateRequest(fixture.Request{ProviderID: owner.ProviderID, PatientUserID: patient.UserID})
-	h.Exec(`UPDATE bookings SET note = 'Toothache', attendee_name = 'Dren Gashi', contact_phone = '+38349123456' WHERE id = $1`, bookingID)
+	h.Exec(`
+		UPDATE bookings
+		SET note = 'Toothache', attendee_name = 'Dren Gashi', contact_phone = '+38349123456'
+		WHERE id = $1`,
+		bookingID)
 	h.Exec(`
 		INSERT INTO reports (provider_id, reporter_user_id, reason, details, created_at)
 		VALUES ($1, $2, 'other', 'Toothache', $3)`,
@@ -140,8 +144,8 @@ func TestDeletionHidesTheOwnedProfileAndNotifiesItsPatients(t *testing.T) {
 
 	h.deleteAccount(owner)
 
-	assert.Equal(t, "hidden", h.getStatus("providers", owner.ProviderID))
-	assert.Equal(t, "cancelledByProvider", h.getStatus("bookings", bookingID))
+	assert.Equal(t, "hidden", h.GetStatus("providers", owner.ProviderID))
+	assert.Equal(t, "cancelledByProvider", h.GetStatus("bookings", bookingID))
 	assert.Equal(t, []string{"bookingCancelled"}, h.listNotificationTypes(patient))
 }
 
@@ -164,21 +168,23 @@ func TestClinicWithAnotherManagerStaysPublished(t *testing.T) {
 
 	h.deleteAccount(h.CreateStaff(clinicID, fixture.User{}))
 
-	assert.Equal(t, "published", h.getStatus("providers", clinicID))
+	assert.Equal(t, "published", h.GetStatus("providers", clinicID))
 }
 
 func TestClinicIsHiddenWhenAllManagersDeleteAtOnce(t *testing.T) {
 	h := newHarness(t)
 	clinicID := h.CreateProvider(fixture.Provider{Kind: "clinic"})
-	managers := make(chan access.Actor, 3)
+	var managers []access.Actor
 	for range 3 {
-		managers <- h.CreateStaff(clinicID, fixture.User{})
+		managers = append(managers, h.CreateStaff(clinicID, fixture.User{}))
 	}
 
-	outcomes := countOutcomes(3, func() error { return h.service.DeleteAccount(t.Context(), <-managers) })
+	outcomes := fixture.CountOutcomes(3, func(index int) error {
+		return h.service.DeleteAccount(t.Context(), managers[index])
+	})
 
 	require.Equal(t, map[string]int{"ok": 3}, outcomes)
-	assert.Equal(t, "hidden", h.getStatus("providers", clinicID))
+	assert.Equal(t, "hidden", h.GetStatus("providers", clinicID))
 }
 
 func TestProfileWithoutAnOwnerIsHiddenWithItsClinic(t *testing.T) {
@@ -188,16 +194,16 @@ func TestProfileWithoutAnOwnerIsHiddenWithItsClinic(t *testing.T) {
 
 	h.deleteAccount(h.CreateStaff(clinicID, fixture.User{}))
 
-	assert.Equal(t, "hidden", h.getStatus("providers", professionalID))
+	assert.Equal(t, "hidden", h.GetStatus("providers", professionalID))
 }
 
-func TestProfessionalWithAnOwnerOutlivesTheirClinic(t *testing.T) {
+func TestProfessionalWithAnOwnerStaysPublishedWithoutTheirClinic(t *testing.T) {
 	h := newHarness(t)
 	clinicID := h.CreateProvider(fixture.Provider{Kind: "clinic"})
 	owner := h.CreateStaff(h.CreateProvider(fixture.Provider{ClinicID: &clinicID}), fixture.User{})
 
 	h.deleteAccount(h.CreateStaff(clinicID, fixture.User{}))
 
-	assert.Equal(t, "published", h.getStatus("providers", owner.ProviderID))
+	assert.Equal(t, "published", h.GetStatus("providers", owner.ProviderID))
 	assert.Zero(t, h.countRows("providers WHERE clinic_id IS NOT NULL"))
 }

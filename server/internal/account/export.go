@@ -63,7 +63,10 @@ func (s *Service) ExportAccount(ctx context.Context, actor access.Actor) (map[st
 	snapshot := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
 	err := pgx.BeginTxFunc(ctx, s.pool, snapshot, func(tx pgx.Tx) error {
 		for kind, query := range exportQueries {
-			rows, err := database.QueryColumn[Record](ctx, tx, `SELECT to_jsonb(exported) FROM (`+query+`) AS exported`, actor.UserID)
+			rows, err := database.QueryColumn[Record](ctx, tx, `
+				SELECT to_jsonb(exported)
+				FROM (`+query+`) AS exported`,
+				actor.UserID)
 			if err != nil {
 				return fmt.Errorf("export %s: %w", kind, err)
 			}

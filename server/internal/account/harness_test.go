@@ -2,14 +2,12 @@ package account_test
 
 import (
 	"regexp"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"vizita.app/server/internal/access"
 	"vizita.app/server/internal/account"
-	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/fixture"
 	"vizita.app/server/internal/mailer/mailertest"
 	"vizita.app/server/internal/photo"
@@ -97,33 +95,4 @@ func (h *harness) issueToken(actor access.Actor) string {
 
 func (h *harness) countRows(table string) int {
 	return fixture.QueryValue[int](h.Store, "SELECT count(*) FROM "+table)
-}
-
-// countOutcomes runs call callCount times at once and counts the results by error text, with "ok" for nil.
-func countOutcomes(callCount int, call func() error) map[string]int {
-	outcomes := make(chan string, callCount)
-	var group sync.WaitGroup
-	for range callCount {
-		group.Go(func() {
-			if err := call(); err != nil {
-				outcomes <- err.Error()
-				return
-			}
-			outcomes <- "ok"
-		})
-	}
-	group.Wait()
-	close(outcomes)
-	counts := map[string]int{}
-	for outcome := range outcomes {
-		counts[outcome]++
-	}
-	return counts
-}
-
-func requireFieldError(t *testing.T, err error, field string, code apperror.FieldCode) {
-	t.Helper()
-	var refusal *apperror.Error
-	require.ErrorAs(t, err, &refusal)
-	require.Equal(t, apperror.FieldErrors{{Field: field, Code: code}}, refusal.Fields)
 }

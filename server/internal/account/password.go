@@ -107,18 +107,18 @@ func (s *Service) checkCurrentPassword(ctx context.Context, user credentials, ch
 	return err
 }
 
-// checkPassword counts the attempt before it hashes, so that concurrent guesses cannot pass the limit.
+// checkPassword counts the attempt before it hashes, so that concurrent attempts cannot exceed the limit.
 // Only a wrong password stays counted.
 func (s *Service) checkPassword(ctx context.Context, user credentials, password, clientAddress string) error {
-	guess := attempt{limits: wrongPasswordLimits, email: user.Email, clientAddress: clientAddress}
-	if err := s.countAttempt(ctx, guess); err != nil {
+	passwordAttempt := attempt{limits: wrongPasswordLimits, email: user.Email, clientAddress: clientAddress}
+	if err := s.countAttempt(ctx, passwordAttempt); err != nil {
 		return err
 	}
 	isMatch, err := s.passwords.verifyPassword(ctx, user.PasswordHash, password)
 	if err == nil && !isMatch {
 		return apperror.ErrInvalidCredentials
 	}
-	return errors.Join(err, s.refundAttempt(ctx, guess))
+	return errors.Join(err, s.refundAttempt(ctx, passwordAttempt))
 }
 
 // lockUnchanged locks the row of user, or returns ErrInvalidCredentials if its password changed after it was read.
@@ -138,7 +138,9 @@ func lockUnchanged(ctx context.Context, tx pgx.Tx, user credentials) error {
 }
 
 // replacePassword stores passwordHash and revokes each session of userID except keptSessionID.
-func replacePassword(ctx context.Context, tx pgx.Tx, userID uuid.UUID, passwordHash string, keptSessionID uuid.UUID) error {
+func replacePassword(
+	ctx context.Context, tx pgx.Tx, userID uuid.UUID, passwordHash string, keptSessionID uuid.UUID,
+) error {
 	batch := &pgx.Batch{}
 	batch.Queue(`UPDATE users SET password_hash = $2 WHERE id = $1`, userID, passwordHash)
 	batch.Queue(`DELETE FROM sessions WHERE user_id = $1 AND id <> $2`, userID, keptSessionID)

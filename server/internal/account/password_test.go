@@ -81,7 +81,7 @@ func TestPasswordMatchesInAnyUnicodeForm(t *testing.T) {
 func TestOneAddressGetsTenWrongPasswordsUnderConcurrency(t *testing.T) {
 	h := newHarness(t)
 
-	outcomes := countOutcomes(13, func() error { return h.logIn("wrong", address) })
+	outcomes := fixture.CountOutcomes(13, func(int) error { return h.logIn("wrong", address) })
 
 	assert.Equal(t, map[string]int{"invalid_credentials": 10, "rate_limited": 3}, outcomes)
 }
@@ -155,9 +155,11 @@ func TestChangePasswordNeedsTheCurrentPassword(t *testing.T) {
 	h := newHarness(t)
 	actor := h.getActor(h.signUp(password).Token)
 
-	err := h.service.ChangePassword(t.Context(), actor, account.PasswordChange{CurrentPassword: "wrong", NewPassword: "new password"})
+	err := h.service.ChangePassword(t.Context(), actor, account.PasswordChange{
+		CurrentPassword: "wrong", NewPassword: "new password",
+	})
 
-	requireFieldError(t, err, "currentPassword", apperror.IncorrectPassword)
+	fixture.RequireFieldError(t, err, "currentPassword", apperror.IncorrectPassword)
 }
 
 func TestChangePasswordRevokesOnlyOtherSessions(t *testing.T) {
@@ -166,7 +168,9 @@ func TestChangePasswordRevokesOnlyOtherSessions(t *testing.T) {
 	actor := h.getActor(token)
 	otherToken := h.issueToken(actor)
 
-	err := h.service.ChangePassword(t.Context(), actor, account.PasswordChange{CurrentPassword: password, NewPassword: "new password"})
+	err := h.service.ChangePassword(t.Context(), actor, account.PasswordChange{
+		CurrentPassword: password, NewPassword: "new password",
+	})
 
 	require.NoError(t, err)
 	assert.NoError(t, h.authenticate(token))

@@ -24,7 +24,9 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, photos *photo.Store, jwtSecret string) *Service {
+func NewService(
+	pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, photos *photo.Store, jwtSecret string,
+) *Service {
 	return &Service{
 		pool:      pool,
 		clock:     clock,

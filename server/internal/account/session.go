@@ -17,7 +17,7 @@ import (
 
 const (
 	sessionIdleTimeout = 90 * 24 * time.Hour
-	// sessionTouchInterval spares most requests a write to their session row.
+	// sessionTouchInterval is the shortest time between two writes of last_used_at.
 	sessionTouchInterval = 10 * time.Minute
 	tokenAudience        = "vizita-api"
 )

@@ -1,6 +1,6 @@
 package apperror
 
-// The errors that clients can tell apart. Each Code is a ProblemCode of openapi.yaml.
+// The errors that clients distinguish. Each Code is a ProblemCode of openapi.yaml.
 var (
 	ErrMalformedRequest         = &Error{Kind: KindMalformed, Code: "malformed_request"}
 	ErrValidationFailed         = &Error{Kind: KindRuleViolation, Code: "validation_failed"}

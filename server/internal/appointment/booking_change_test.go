@@ -54,7 +54,7 @@ func TestProviderCannotCancelWithABlankNote(t *testing.T) {
 
 	_, err := p.CancelBooking(t.Context(), p.doctor, p.bookSlot(p.patient, tomorrowAtTen).ID, new(" "))
 
-	requireFieldError(t, err, "note", apperror.Required)
+	fixture.RequireFieldError(t, err, "note", apperror.Required)
 }
 
 func TestCancelledBookingFreesItsSlot(t *testing.T) {
@@ -70,12 +70,12 @@ func TestConcurrentCancellationsSucceedOnce(t *testing.T) {
 	p := newPractice(t)
 	booking := p.bookSlot(p.patient, tomorrowAtTen)
 
-	counts := runConcurrently(4, func(int) error {
+	counts := fixture.CountOutcomes(4, func(int) error {
 		_, err := p.CancelBooking(t.Context(), p.patient, booking.ID, nil)
 		return err
 	})
 
-	assert.Equal(t, map[error]int{nil: 1, apperror.ErrAppointmentClosed: 3}, counts)
+	assert.Equal(t, map[string]int{"ok": 1, apperror.ErrAppointmentClosed.Code: 3}, counts)
 }
 
 func TestOthersCannotCancelABooking(t *testing.T) {

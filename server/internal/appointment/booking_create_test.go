@@ -63,7 +63,7 @@ func TestBookingRefusesAForeignPhone(t *testing.T) {
 
 	_, err := p.submitBooking(p.patient, appointment.BookingInput{Start: tomorrowAtTen, ContactPhone: new("+41 79 123 45 67")})
 
-	requireFieldError(t, err, "contactPhone", apperror.InvalidPhone)
+	fixture.RequireFieldError(t, err, "contactPhone", apperror.InvalidPhone)
 }
 
 func TestBookingRefusesAServiceOfAnotherProvider(t *testing.T) {
@@ -72,7 +72,7 @@ func TestBookingRefusesAServiceOfAnotherProvider(t *testing.T) {
 
 	_, err := p.submitBooking(p.patient, appointment.BookingInput{Start: tomorrowAtTen, ServiceID: &serviceID})
 
-	requireFieldError(t, err, "serviceId", apperror.Invalid)
+	fixture.RequireFieldError(t, err, "serviceId", apperror.Invalid)
 }
 
 func TestOneOf64ConcurrentPatientsGetsTheSlot(t *testing.T) {
@@ -82,17 +82,19 @@ func TestOneOf64ConcurrentPatientsGetsTheSlot(t *testing.T) {
 		patients[index] = p.createPatient()
 	}
 
-	counts := runConcurrently(len(patients), func(index int) error {
+	counts := fixture.CountOutcomes(len(patients), func(index int) error {
 		_, err := p.submitBooking(patients[index], appointment.BookingInput{Start: tomorrowAtTen})
 		return err
 	})
 
-	assert.Equal(t, map[error]int{nil: 1, apperror.ErrConflict: 63}, counts)
+	assert.Equal(t, map[string]int{"ok": 1, apperror.ErrConflict.Code: 63}, counts)
 }
 
 func TestOverlapUsesTheDurationOfTheExistingBooking(t *testing.T) {
 	p := newPractice(t)
-	p.Store.CreateBooking(fixture.Booking{ProviderID: p.doctor.ProviderID, Start: fixture.GetInstant(1, 9, 0), Duration: time.Hour})
+	p.Store.CreateBooking(fixture.Booking{
+		ProviderID: p.doctor.ProviderID, Start: fixture.GetInstant(1, 9, 0), Duration: time.Hour,
+	})
 	p.Exec(`UPDATE providers SET slot_minutes = 20`)
 
 	_, overlappingErr := p.submitBooking(p.patient, appointment.BookingInput{Start: fixture.GetInstant(1, 9, 40)})
@@ -153,12 +155,12 @@ func TestConcurrentBookingsAtDifferentProvidersStopAtTen(t *testing.T) {
 		providerIDs[index] = p.CreateProvider(fixture.Provider{})
 	}
 
-	counts := runConcurrently(len(providerIDs), func(index int) error {
+	counts := fixture.CountOutcomes(len(providerIDs), func(index int) error {
 		_, err := p.submitBooking(p.patient, appointment.BookingInput{ProviderID: providerIDs[index], Start: tomorrowAtTen})
 		return err
 	})
 
-	assert.Equal(t, map[error]int{nil: 10, apperror.ErrBookingLimitReached: 4}, counts)
+	assert.Equal(t, map[string]int{"ok": 10, apperror.ErrBookingLimitReached.Code: 4}, counts)
 }
 
 func TestConcurrentRetriesWithOneKeyReturnOneBooking(t *testing.T) {
@@ -166,13 +168,13 @@ func TestConcurrentRetriesWithOneKeyReturnOneBooking(t *testing.T) {
 	input := appointment.BookingInput{ProviderID: p.doctor.ProviderID, Start: tomorrowAtTen}
 	bookingIDs := make([]uuid.UUID, 4)
 
-	counts := runConcurrently(len(bookingIDs), func(index int) error {
+	counts := fixture.CountOutcomes(len(bookingIDs), func(index int) error {
 		booking, err := p.Service.CreateBooking(t.Context(), p.patient, input, new("key"))
 		bookingIDs[index] = booking.ID
 		return err
 	})
 
-	require.Equal(t, map[error]int{nil: 4}, counts)
+	require.Equal(t, map[string]int{"ok": 4}, counts)
 	storedID := fixture.QueryValue[uuid.UUID](p.Store, `SELECT (SELECT id FROM bookings)`)
 	assert.Equal(t, []uuid.UUID{storedID, storedID, storedID, storedID}, bookingIDs)
 	assert.Len(t, p.listNotifications(p.doctor), 1)
@@ -229,7 +231,7 @@ func TestStaffBookingRequiresAName(t *testing.T) {
 
 	_, err := p.submitBooking(p.doctor, appointment.BookingInput{Start: tomorrowAtTen, CallerName: new("  ")})
 
-	requireFieldError(t, err, "patientName", apperror.Required)
+	fixture.RequireFieldError(t, err, "patientName", apperror.Required)
 }
 
 func TestStaffCannotBookInTheCalendarOfAnotherProvider(t *testing.T) {

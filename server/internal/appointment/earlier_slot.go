@@ -89,7 +89,9 @@ func offerEarlierStart(ctx context.Context, tx pgx.Tx, now time.Time, bookingID 
 }
 
 // dropStaleOffer clears booking.EarlierSlotStart unless actor is a patient who can still move there.
-func dropStaleOffer(ctx context.Context, db database.Querier, actor access.Actor, now time.Time, booking *Booking) error {
+func dropStaleOffer(
+	ctx context.Context, db database.Querier, actor access.Actor, now time.Time, booking *Booking,
+) error {
 	if booking.EarlierSlotStart == nil || actor.IsStaff() || booking.checkChangeable(actor, now) != nil {
 		booking.EarlierSlotStart = nil
 		return nil

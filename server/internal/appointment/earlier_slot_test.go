@@ -20,7 +20,7 @@ func (p *practice) bookWithAlert(start time.Time) appointment.Booking {
 }
 
 // freeSlot has another patient book start and cancel.
-func (p *practice) freeSlot(start time.Time) {
+func (p *practice) releaseSlot(start time.Time) {
 	other := p.createPatient()
 	p.cancelAsPatient(other, p.bookSlot(other, start).ID)
 }
@@ -33,7 +33,7 @@ func TestCancellationOffersItsSlotToALaterBooking(t *testing.T) {
 	p := newPractice(t)
 	booking := p.bookWithAlert(fixture.GetInstant(5, 10, 0))
 
-	p.freeSlot(tomorrowAtTen)
+	p.releaseSlot(tomorrowAtTen)
 
 	assert.Equal(t, &tomorrowAtTen, p.reloadBooking(p.patient, booking.ID).EarlierSlotStart)
 	assert.Contains(t, p.listNotifications(p.patient), notification.EarlierSlot)
@@ -62,7 +62,7 @@ func TestLaterSlotIsNotOffered(t *testing.T) {
 	p := newPractice(t)
 	p.bookWithAlert(tomorrowAtTen)
 
-	p.freeSlot(fixture.GetInstant(2, 10, 0))
+	p.releaseSlot(fixture.GetInstant(2, 10, 0))
 
 	assert.Zero(t, p.countAlerts())
 }
@@ -71,7 +71,7 @@ func TestBookingWithoutTheAlertIsNotOfferedASlot(t *testing.T) {
 	p := newPractice(t)
 	p.bookSlot(p.patient, fixture.GetInstant(5, 10, 0))
 
-	p.freeSlot(tomorrowAtTen)
+	p.releaseSlot(tomorrowAtTen)
 
 	assert.Zero(t, p.countAlerts())
 }
@@ -82,7 +82,7 @@ func TestSlotTooShortForTheBookingIsNotOffered(t *testing.T) {
 	p.Exec(`UPDATE bookings SET ends_at = starts_at + interval '1 hour' WHERE id = $1`, booking.ID)
 	p.bookSlot(p.doctor, fixture.GetInstant(1, 9, 30))
 
-	p.freeSlot(fixture.GetInstant(1, 9, 0))
+	p.releaseSlot(fixture.GetInstant(1, 9, 0))
 
 	assert.Zero(t, p.countAlerts())
 }
@@ -90,21 +90,21 @@ func TestSlotTooShortForTheBookingIsNotOffered(t *testing.T) {
 func TestAlertIsSentAtMostOnceADay(t *testing.T) {
 	p := newPractice(t)
 	p.bookWithAlert(fixture.GetInstant(9, 10, 0))
-	p.freeSlot(fixture.GetInstant(5, 10, 0))
+	p.releaseSlot(fixture.GetInstant(5, 10, 0))
 
 	p.Clock.Advance(24*time.Hour - time.Minute)
-	p.freeSlot(fixture.GetInstant(4, 10, 0))
+	p.releaseSlot(fixture.GetInstant(4, 10, 0))
 	assert.Equal(t, 1, p.countAlerts())
 
 	p.Clock.Advance(time.Minute)
-	p.freeSlot(fixture.GetInstant(3, 10, 0))
+	p.releaseSlot(fixture.GetInstant(3, 10, 0))
 	assert.Equal(t, 2, p.countAlerts())
 }
 
 func TestOfferDisappearsOnceItsSlotIsTaken(t *testing.T) {
 	p := newPractice(t)
 	booking := p.bookWithAlert(fixture.GetInstant(5, 10, 0))
-	p.freeSlot(tomorrowAtTen)
+	p.releaseSlot(tomorrowAtTen)
 
 	p.bookSlot(p.createPatient(), tomorrowAtTen)
 

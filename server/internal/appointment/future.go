@@ -12,7 +12,7 @@ import (
 	"vizita.app/server/internal/notification"
 )
 
-// Kind tells bookings from requests.
+// Kind distinguishes bookings from requests.
 type Kind string
 
 // The values of Kind.
@@ -50,7 +50,7 @@ func CancelFutureAtProvider(ctx context.Context, tx pgx.Tx, now time.Time, provi
 	return err
 }
 
-// NotifyAddressChange tells each patient who has a future time with providerID that its address changed.
+// NotifyAddressChange notifies each patient who has a future time with providerID that its address changed.
 // The caller holds the lock of the provider's row.
 func NotifyAddressChange(ctx context.Context, tx pgx.Tx, now time.Time, providerID uuid.UUID) error {
 	appointmentIDs, err := database.QueryColumn[uuid.UUID](ctx, tx, `

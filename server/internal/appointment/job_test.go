@@ -4,17 +4,12 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"vizita.app/server/internal/fixture"
 	"vizita.app/server/internal/notification"
 )
-
-func (p *practice) getStoredStatus(table string, appointmentID uuid.UUID) string {
-	return fixture.QueryValue[string](p.Store, `SELECT status FROM `+table+` WHERE id = $1`, appointmentID)
-}
 
 func TestJobExpiresARequestAfterExactlySevenDays(t *testing.T) {
 	p := newPractice(t)
@@ -25,17 +20,17 @@ func TestJobExpiresARequestAfterExactlySevenDays(t *testing.T) {
 
 	require.NoError(t, p.RunHourlyJob(t.Context()))
 
-	assert.Equal(t, "expired", p.getStoredStatus("appointment_requests", older.ID))
-	assert.Equal(t, "pending", p.getStoredStatus("appointment_requests", newer.ID))
+	assert.Equal(t, "expired", p.GetStatus("appointment_requests", older.ID))
+	assert.Equal(t, "pending", p.GetStatus("appointment_requests", newer.ID))
 }
 
 func TestConcurrentJobsAnnounceAnExpiryOnce(t *testing.T) {
 	p := newPractice(t)
 	p.Clock.Set(p.sendRequest().ExpiresAt())
 
-	counts := runConcurrently(3, func(int) error { return p.RunHourlyJob(t.Context()) })
+	counts := fixture.CountOutcomes(3, func(int) error { return p.RunHourlyJob(t.Context()) })
 
-	require.Equal(t, map[error]int{nil: 3}, counts)
+	require.Equal(t, map[string]int{"ok": 3}, counts)
 	assert.Equal(t, []notification.Type{notification.RequestExpired}, p.listNotifications(p.patient))
 }
 
@@ -47,11 +42,11 @@ func TestJobCompletesOnlyEndedBookings(t *testing.T) {
 
 	require.NoError(t, p.RunHourlyJob(t.Context()))
 
-	assert.Equal(t, "completed", p.getStoredStatus("bookings", ended.ID))
-	assert.Equal(t, "confirmed", p.getStoredStatus("bookings", inProgress.ID))
+	assert.Equal(t, "completed", p.GetStatus("bookings", ended.ID))
+	assert.Equal(t, "confirmed", p.GetStatus("bookings", inProgress.ID))
 }
 
-func TestJobWorksThroughMoreThanOneBatch(t *testing.T) {
+func TestJobProcessesMoreThanOneBatch(t *testing.T) {
 	p := newPractice(t)
 	p.Exec(`
 		INSERT INTO bookings (provider_id, starts_at, ends_at)

@@ -1,8 +1,6 @@
 package appointment_test
 
 import (
-	"errors"
-	"sync"
 	"testing"
 	"time"
 
@@ -11,7 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"vizita.app/server/internal/access"
-	"vizita.app/server/internal/apperror"
 	"vizita.app/server/internal/appointment"
 	"vizita.app/server/internal/database"
 	"vizita.app/server/internal/fixture"
@@ -137,33 +134,4 @@ func (p *practice) listNotifications(actor access.Actor) []notification.Type {
 func (p *practice) runInTransaction(operation func(tx pgx.Tx) error) {
 	p.t.Helper()
 	require.NoError(p.t, pgx.BeginFunc(p.t.Context(), p.Pool, operation))
-}
-
-// runConcurrently calls operation callCount times at once, and counts the results by error; nil is a success.
-func runConcurrently(callCount int, operation func(index int) error) map[error]int {
-	results := make([]error, callCount)
-	var group sync.WaitGroup
-	for index := range callCount {
-		group.Go(func() { results[index] = operation(index) })
-	}
-	group.Wait()
-	counts := map[error]int{}
-	for _, result := range results {
-		counts[unwrapRefusal(result)]++
-	}
-	return counts
-}
-
-func unwrapRefusal(err error) error {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		return refusal
-	}
-	return err
-}
-
-func requireFieldError(t *testing.T, err error, field string, code apperror.FieldCode) {
-	t.Helper()
-	var refusal *apperror.Error
-	require.ErrorAs(t, err, &refusal)
-	require.Equal(t, apperror.FieldErrors{{Field: field, Code: code}}, refusal.Fields)
 }

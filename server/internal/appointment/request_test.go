@@ -40,7 +40,7 @@ func TestRequestRefusesInvalidFields(t *testing.T) {
 
 		_, err := p.submitRequest(input)
 
-		requireFieldError(t, err, test.field, test.code)
+		fixture.RequireFieldError(t, err, test.field, test.code)
 	}
 }
 
@@ -61,12 +61,12 @@ func TestConcurrentRequestsToDifferentProvidersStopAtThree(t *testing.T) {
 		inputs[index].ProviderID = p.CreateProvider(fixture.Provider{})
 	}
 
-	counts := runConcurrently(len(inputs), func(index int) error {
+	counts := fixture.CountOutcomes(len(inputs), func(index int) error {
 		_, err := p.submitRequest(inputs[index])
 		return err
 	})
 
-	assert.Equal(t, map[error]int{nil: 3, apperror.ErrRequestLimitReached: 5}, counts)
+	assert.Equal(t, map[string]int{"ok": 3, apperror.ErrRequestLimitReached.Code: 5}, counts)
 }
 
 func TestRequestsPendingFor168HoursDoNotCountTowardTheLimit(t *testing.T) {
@@ -159,7 +159,7 @@ func TestAcceptanceRefusesAPastTime(t *testing.T) {
 
 	_, err := p.AcceptRequest(t.Context(), p.doctor, p.sendRequest().ID, appointment.Acceptance{ProposedStart: fixture.Now})
 
-	requireFieldError(t, err, "proposedStart", apperror.InPast)
+	fixture.RequireFieldError(t, err, "proposedStart", apperror.InPast)
 }
 
 func TestRequestPendingFor168HoursCannotBeAcceptedBeforeTheJobRuns(t *testing.T) {
@@ -215,7 +215,7 @@ func TestProviderNeedsANoteToCancelARequest(t *testing.T) {
 
 	_, err := p.CancelRequest(t.Context(), p.doctor, request.ID, nil)
 
-	requireFieldError(t, err, "providerNote", apperror.Required)
+	fixture.RequireFieldError(t, err, "providerNote", apperror.Required)
 }
 
 func TestPatientCannotWriteTheProviderNote(t *testing.T) {

@@ -23,7 +23,9 @@ const isAddressedToUser = `(
 )`
 
 // ListInvitations returns the invitations that the actor's user can answer, latest first.
-func (s *Service) ListInvitations(ctx context.Context, actor access.Actor, pageNumber int) (paging.Page[Invitation], error) {
+func (s *Service) ListInvitations(
+	ctx context.Context, actor access.Actor, pageNumber int,
+) (paging.Page[Invitation], error) {
 	invitations, err := loadInvitations(ctx, s.pool, `
 		WHERE `+isAddressedToUser+` AND NOT EXISTS (
 			SELECT

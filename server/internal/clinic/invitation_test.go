@@ -14,7 +14,7 @@ import (
 	"vizita.app/server/internal/fixture"
 )
 
-func TestInvitationAloneLinksNobody(t *testing.T) {
+func TestUnansweredInvitationCreatesNoLink(t *testing.T) {
 	s := newSetup(t)
 
 	s.mustInvite(newLinkInput(s.doctor.ProviderID))
@@ -189,4 +189,15 @@ func TestImportedClinicIsOfferedToItsOwnerEmail(t *testing.T) {
 
 	assert.Equal(t, "clinicManager", fixture.QueryValue[string](s.Store, `
 		SELECT role FROM memberships WHERE user_id = $1 AND provider_id = $2`, ana.UserID, importedID))
+}
+
+func TestManagersAreLimited(t *testing.T) {
+	s := newSetup(t)
+	ana := s.CreatePatient(fixture.User{Email: "ana@example.com"})
+	invitationID := s.mustInvite(newManagerInput("ana@example.com"))
+	for range clinic.MaxManagers - 1 {
+		s.CreateStaff(s.clinicID, fixture.User{})
+	}
+
+	assert.ErrorIs(t, s.service.Accept(t.Context(), ana, invitationID), apperror.ErrListLimitReached)
 }

@@ -49,7 +49,9 @@ func (input InvitationInput) validate() (InvitationInput, error) {
 
 // Invite opens an invitation of clinicID and notifies the invitee.
 // Its result does not depend on whether input.Email has an account.
-func (s *Service) Invite(ctx context.Context, actor access.Actor, clinicID uuid.UUID, input InvitationInput) (Invitation, error) {
+func (s *Service) Invite(
+	ctx context.Context, actor access.Actor, clinicID uuid.UUID, input InvitationInput,
+) (Invitation, error) {
 	if err := requireManager(actor, clinicID); err != nil {
 		return Invitation{}, err
 	}
@@ -110,12 +112,14 @@ func checkInviter(ctx context.Context, tx pgx.Tx, clinic providerState, now time
 	return nil
 }
 
-func checkInvitee(ctx context.Context, tx pgx.Tx, clinicID uuid.UUID, input InvitationInput, invitee providerState) error {
+func checkInvitee(
+	ctx context.Context, tx pgx.Tx, clinicID uuid.UUID, input InvitationInput, invitee providerState,
+) error {
 	switch input.Kind {
 	case KindLink:
 		return checkLinkInvitee(invitee)
 	case KindOwnership:
-		return checkProfileToHandOver(clinicID, invitee)
+		return checkProfileToTransfer(clinicID, invitee)
 	default:
 		return checkManagerInvitee(ctx, tx, clinicID, input.Email)
 	}
@@ -128,13 +132,13 @@ func checkLinkInvitee(invitee providerState) error {
 	case invitee.ClinicID != nil:
 		return apperror.ErrAlreadyLinked
 	case invitee.MemberCount == 0:
-		// An imported listing has nobody who could accept.
+		// An imported listing has no member who could accept.
 		return apperror.NewFieldError("providerId", apperror.Invalid)
 	}
 	return nil
 }
 
-func checkProfileToHandOver(clinicID uuid.UUID, profile providerState) error {
+func checkProfileToTransfer(clinicID uuid.UUID, profile providerState) error {
 	switch {
 	case !profile.isLinkedTo(clinicID) || profile.Status == provider.StatusHidden:
 		return apperror.ErrNotFound
@@ -164,7 +168,9 @@ func checkManagerInvitee(ctx context.Context, tx pgx.Tx, clinicID uuid.UUID, ema
 	return nil
 }
 
-func insertInvitation(ctx context.Context, tx pgx.Tx, clinicID uuid.UUID, input InvitationInput, now time.Time) (uuid.UUID, error) {
+func insertInvitation(
+	ctx context.Context, tx pgx.Tx, clinicID uuid.UUID, input InvitationInput, now time.Time,
+) (uuid.UUID, error) {
 	providerID := uuid.NullUUID{UUID: input.ProviderID, Valid: input.Kind != KindManager}
 	var invitationID uuid.UUID
 	err := tx.QueryRow(ctx, `

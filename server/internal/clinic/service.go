@@ -17,7 +17,7 @@ import (
 	"vizita.app/server/internal/rowlock"
 )
 
-// The limits of one clinic. They keep its team on one page, and its invitations from becoming spam.
+// The limits of one clinic. They keep its team on one page and bound the email that it sends.
 const (
 	MaxProfessionals     = 100
 	MaxManagers          = 20

@@ -68,10 +68,6 @@ func (s *setup) listInvitations(actor access.Actor) []clinic.Invitation {
 	return page.Items
 }
 
-func (s *setup) getStatus(providerID uuid.UUID) string {
-	return fixture.QueryValue[string](s.Store, `SELECT status FROM providers WHERE id = $1`, providerID)
-}
-
 func newLinkInput(providerID uuid.UUID) clinic.InvitationInput {
 	return clinic.InvitationInput{Kind: clinic.KindLink, ProviderID: providerID}
 }

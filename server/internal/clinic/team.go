@@ -14,7 +14,7 @@ import (
 	"vizita.app/server/internal/summary"
 )
 
-// The reasons that the administrator reads on a profile that nobody can run any more.
+// The reasons that the administrator reads on a profile that is hidden because it has no member.
 const (
 	unlinkedReason  = "The clinic removed this profile, which has no owner."
 	unmanagedReason = "The last manager left before the clinic was published."
@@ -110,7 +110,7 @@ func (s *Service) CreateProfessional(
 }
 
 // Unlink ends the link of providerID, for its owner or a manager of its clinic. Appointments keep their clinic.
-// A profile without an owner is also hidden, since nobody could run its calendar.
+// A profile without an owner is also hidden, since no member could manage its calendar.
 func (s *Service) Unlink(ctx context.Context, actor access.Actor, providerID uuid.UUID) error {
 	now := s.clock.Now()
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
@@ -139,7 +139,7 @@ func (s *Service) Unlink(ctx context.Context, actor access.Actor, providerID uui
 }
 
 // RemoveManager revokes membershipID, which may be the actor's own.
-// It returns ErrLastManager if a published calendar would be left with nobody to run it.
+// It returns ErrLastManager if a published calendar would have no member to manage it.
 func (s *Service) RemoveManager(ctx context.Context, actor access.Actor, clinicID, membershipID uuid.UUID) error {
 	if err := requireManager(actor, clinicID); err != nil {
 		return err

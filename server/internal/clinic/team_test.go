@@ -103,7 +103,7 @@ func TestUnlinkHidesAProfileWithoutOwner(t *testing.T) {
 
 	require.NoError(t, s.service.Unlink(t.Context(), s.manager, providerID))
 
-	assert.Equal(t, "hidden", s.getStatus(providerID))
+	assert.Equal(t, "hidden", s.GetStatus("providers", providerID))
 }
 
 func TestManagerRemovesAnother(t *testing.T) {
@@ -138,10 +138,10 @@ func TestLastManagerLeavingHidesAPendingClinic(t *testing.T) {
 
 	require.NoError(t, s.service.RemoveManager(t.Context(), s.manager, s.clinicID, s.manager.MembershipID))
 
-	assert.Equal(t, "hidden", s.getStatus(s.clinicID))
+	assert.Equal(t, "hidden", s.GetStatus("providers", s.clinicID))
 }
 
-func TestTwoManagersLeavingAtOnceLeaveOne(t *testing.T) {
+func TestOneOfTwoConcurrentlyLeavingManagersRemains(t *testing.T) {
 	s := newSetup(t)
 	results := make(chan error)
 	for _, actor := range []access.Actor{s.manager, s.CreateStaff(s.clinicID, fixture.User{})} {

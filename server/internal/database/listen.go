@@ -15,8 +15,8 @@ import (
 const (
 	reconnectDelay = 500 * time.Millisecond
 	pingInterval   = 5 * time.Second
-	// silenceTimeout ends a connection that the network dropped without closing it.
-	silenceTimeout = 4 * pingInterval
+	// readTimeout ends a connection that the network dropped without closing it.
+	readTimeout = 4 * pingInterval
 	// pingPayload is sent on the subscription's own channel and never reaches OnNotification.
 	pingPayload = "ping"
 )
@@ -95,5 +95,5 @@ func (h subscriptionHandler) HandleNotification(_ context.Context, message *pgco
 }
 
 func extendReadDeadline(conn *pgx.Conn) error {
-	return conn.PgConn().Conn().SetReadDeadline(time.Now().Add(silenceTimeout))
+	return conn.PgConn().Conn().SetReadDeadline(time.Now().Add(readTimeout))
 }

@@ -13,7 +13,9 @@ func (h *Handlers) GetAccount(ctx context.Context, _ GetAccountRequestObject) (G
 }
 
 // UpdateAccount implements PATCH /me.
-func (h *Handlers) UpdateAccount(ctx context.Context, request UpdateAccountRequestObject) (UpdateAccountResponseObject, error) {
+func (h *Handlers) UpdateAccount(
+	ctx context.Context, request UpdateAccountRequestObject,
+) (UpdateAccountResponseObject, error) {
 	updated, err := h.Accounts.UpdateAccount(ctx, getActor(ctx), account.Changes{
 		DisplayName:      request.Body.DisplayName,
 		Language:         (*string)(request.Body.Language),
@@ -23,7 +25,9 @@ func (h *Handlers) UpdateAccount(ctx context.Context, request UpdateAccountReque
 }
 
 // ChangePassword implements PUT /me/password.
-func (h *Handlers) ChangePassword(ctx context.Context, request ChangePasswordRequestObject) (ChangePasswordResponseObject, error) {
+func (h *Handlers) ChangePassword(
+	ctx context.Context, request ChangePasswordRequestObject,
+) (ChangePasswordResponseObject, error) {
 	return ChangePassword204Response{}, h.Accounts.ChangePassword(ctx, getActor(ctx), account.PasswordChange{
 		CurrentPassword: getOrZero(request.Body.CurrentPassword),
 		NewPassword:     request.Body.NewPassword,
@@ -32,12 +36,16 @@ func (h *Handlers) ChangePassword(ctx context.Context, request ChangePasswordReq
 }
 
 // ExportAccount implements GET /me/export.
-func (h *Handlers) ExportAccount(ctx context.Context, _ ExportAccountRequestObject) (ExportAccountResponseObject, error) {
+func (h *Handlers) ExportAccount(
+	ctx context.Context, _ ExportAccountRequestObject,
+) (ExportAccountResponseObject, error) {
 	export, err := h.Accounts.ExportAccount(ctx, getActor(ctx))
 	return ExportAccount200JSONResponse(export), err
 }
 
 // DeleteAccount implements DELETE /me.
-func (h *Handlers) DeleteAccount(ctx context.Context, _ DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+func (h *Handlers) DeleteAccount(
+	ctx context.Context, _ DeleteAccountRequestObject,
+) (DeleteAccountResponseObject, error) {
 	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getActor(ctx))
 }

@@ -64,3 +64,19 @@ func TestAcceptedRequestIsListedWithItsDeadline(t *testing.T) {
 	require.Len(t, list.Items, 1)
 	assert.Equal(t, new(fixture.GetInstant(1, 8, 0)), list.Items[0].CancellableUntil)
 }
+
+func TestInboxShowsTheBookingOfADeletedPatientAsCancelledAndAnonymous(t *testing.T) {
+	server := apitest.NewServer(t)
+	providerID, patient := server.CreateProvider(fixture.Provider{}), server.CreatePatient(fixture.User{})
+	server.CreateBooking(fixture.Booking{
+		ProviderID: providerID, PatientUserID: patient.UserID, Start: fixture.GetInstant(1, 10, 0),
+	})
+	server.SignIn(patient).Delete("/me").RequireStatus(204)
+
+	response := server.SignIn(server.CreateStaff(providerID, fixture.User{})).Get("/bookings")
+
+	bookings := apitest.Decode[httpapi.BookingList](response, 200).Items
+	require.Len(t, bookings, 1)
+	assert.Equal(t, httpapi.BookingStatusCancelledByPatient, bookings[0].Status)
+	assert.Nil(t, bookings[0].PatientName)
+}

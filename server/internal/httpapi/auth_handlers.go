@@ -7,7 +7,9 @@ import (
 )
 
 // RequestCode implements POST /auth/code/request.
-func (h *Handlers) RequestCode(ctx context.Context, request RequestCodeRequestObject) (RequestCodeResponseObject, error) {
+func (h *Handlers) RequestCode(
+	ctx context.Context, request RequestCodeRequestObject,
+) (RequestCodeResponseObject, error) {
 	err := h.Accounts.RequestCode(ctx, request.Body.Email, string(request.Body.Language), getClientAddress(ctx))
 	return RequestCode202Response{}, err
 }
@@ -44,7 +46,9 @@ func (h *Handlers) VerifyCode(ctx context.Context, request VerifyCodeRequestObje
 }
 
 // ResetPassword implements POST /auth/password/reset.
-func (h *Handlers) ResetPassword(ctx context.Context, request ResetPasswordRequestObject) (ResetPasswordResponseObject, error) {
+func (h *Handlers) ResetPassword(
+	ctx context.Context, request ResetPasswordRequestObject,
+) (ResetPasswordResponseObject, error) {
 	session, err := h.Accounts.ResetPassword(ctx, request.Body.Email, request.Body.Code, request.Body.Password)
 	return ResetPassword200JSONResponse(encodeSession(session)), err
 }

@@ -12,7 +12,9 @@ func (h *Handlers) ListCities(context.Context, ListCitiesRequestObject) (ListCit
 }
 
 // ListSpecialties implements GET /specialties.
-func (h *Handlers) ListSpecialties(context.Context, ListSpecialtiesRequestObject) (ListSpecialtiesResponseObject, error) {
+func (h *Handlers) ListSpecialties(
+	context.Context, ListSpecialtiesRequestObject,
+) (ListSpecialtiesResponseObject, error) {
 	return ListSpecialties200JSONResponse{Items: mapSlice(h.Catalog.Specialties, encodeSpecialty)}, nil
 }
 

@@ -7,7 +7,9 @@ import (
 )
 
 // GetClinicTeam implements GET /clinics/{id}/team.
-func (h *Handlers) GetClinicTeam(ctx context.Context, request GetClinicTeamRequestObject) (GetClinicTeamResponseObject, error) {
+func (h *Handlers) GetClinicTeam(
+	ctx context.Context, request GetClinicTeamRequestObject,
+) (GetClinicTeamResponseObject, error) {
 	team, err := h.Clinics.GetTeam(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err
@@ -38,12 +40,16 @@ func (h *Handlers) RemoveClinicManager(
 }
 
 // UnlinkProvider implements DELETE /providers/{id}/clinic.
-func (h *Handlers) UnlinkProvider(ctx context.Context, request UnlinkProviderRequestObject) (UnlinkProviderResponseObject, error) {
+func (h *Handlers) UnlinkProvider(
+	ctx context.Context, request UnlinkProviderRequestObject,
+) (UnlinkProviderResponseObject, error) {
 	return UnlinkProvider204Response{}, h.Clinics.Unlink(ctx, getActor(ctx), request.ID)
 }
 
 // CreateInvitation implements POST /clinics/{id}/invitations.
-func (h *Handlers) CreateInvitation(ctx context.Context, request CreateInvitationRequestObject) (CreateInvitationResponseObject, error) {
+func (h *Handlers) CreateInvitation(
+	ctx context.Context, request CreateInvitationRequestObject,
+) (CreateInvitationResponseObject, error) {
 	invitation, err := h.Clinics.Invite(ctx, getActor(ctx), request.ID, clinic.InvitationInput{
 		Kind:       clinic.InvitationKind(request.Body.Kind),
 		ProviderID: getOrZero(request.Body.ProviderID),
@@ -56,7 +62,9 @@ func (h *Handlers) CreateInvitation(ctx context.Context, request CreateInvitatio
 }
 
 // ListInvitations implements GET /invitations.
-func (h *Handlers) ListInvitations(ctx context.Context, request ListInvitationsRequestObject) (ListInvitationsResponseObject, error) {
+func (h *Handlers) ListInvitations(
+	ctx context.Context, request ListInvitationsRequestObject,
+) (ListInvitationsResponseObject, error) {
 	page, err := h.Clinics.ListInvitations(ctx, getActor(ctx), getPageNumber(request.Params.Page))
 	if err != nil {
 		return nil, err
@@ -65,17 +73,23 @@ func (h *Handlers) ListInvitations(ctx context.Context, request ListInvitationsR
 }
 
 // AcceptInvitation implements PATCH /invitations/{id}/accept.
-func (h *Handlers) AcceptInvitation(ctx context.Context, request AcceptInvitationRequestObject) (AcceptInvitationResponseObject, error) {
+func (h *Handlers) AcceptInvitation(
+	ctx context.Context, request AcceptInvitationRequestObject,
+) (AcceptInvitationResponseObject, error) {
 	return AcceptInvitation204Response{}, h.Clinics.Accept(ctx, getActor(ctx), request.ID)
 }
 
 // DeclineInvitation implements PATCH /invitations/{id}/decline.
-func (h *Handlers) DeclineInvitation(ctx context.Context, request DeclineInvitationRequestObject) (DeclineInvitationResponseObject, error) {
+func (h *Handlers) DeclineInvitation(
+	ctx context.Context, request DeclineInvitationRequestObject,
+) (DeclineInvitationResponseObject, error) {
 	return DeclineInvitation204Response{}, h.Clinics.Decline(ctx, getActor(ctx), request.ID)
 }
 
 // RevokeInvitation implements DELETE /invitations/{id}.
-func (h *Handlers) RevokeInvitation(ctx context.Context, request RevokeInvitationRequestObject) (RevokeInvitationResponseObject, error) {
+func (h *Handlers) RevokeInvitation(
+	ctx context.Context, request RevokeInvitationRequestObject,
+) (RevokeInvitationResponseObject, error) {
 	return RevokeInvitation204Response{}, h.Clinics.Revoke(ctx, getActor(ctx), request.ID)
 }
 

@@ -95,6 +95,13 @@ func TestNullRequiredFieldCountsAsMissing(t *testing.T) {
 	response.RequireFieldErrors(map[string]string{"email": "required"})
 }
 
+func TestEmptyParameterCountsAsAbsent(t *testing.T) {
+	server := apitest.NewServer(t)
+	path := "/providers/" + server.CreateProvider(fixture.Provider{}).String() + "/slots"
+
+	assert.Equal(t, server.NewGuest().Get(path).Body, server.NewGuest().Get(path+"?from=&serviceId").Body)
+}
+
 func TestParameterOutOfRangeNamesTheParameter(t *testing.T) {
 	response := apitest.NewServer(t).NewGuest().Get("/providers?page=0")
 

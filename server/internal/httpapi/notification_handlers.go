@@ -7,7 +7,9 @@ import (
 )
 
 // ListNotifications implements GET /notifications.
-func (h *Handlers) ListNotifications(ctx context.Context, request ListNotificationsRequestObject) (ListNotificationsResponseObject, error) {
+func (h *Handlers) ListNotifications(
+	ctx context.Context, request ListNotificationsRequestObject,
+) (ListNotificationsResponseObject, error) {
 	list, err := h.Notifications.List(ctx, getActor(ctx), getPageNumber(request.Params.Page))
 	if err != nil {
 		return nil, err
@@ -20,12 +22,16 @@ func (h *Handlers) ListNotifications(ctx context.Context, request ListNotificati
 }
 
 // MarkNotificationRead implements PATCH /notifications/{id}/read.
-func (h *Handlers) MarkNotificationRead(ctx context.Context, request MarkNotificationReadRequestObject) (MarkNotificationReadResponseObject, error) {
+func (h *Handlers) MarkNotificationRead(
+	ctx context.Context, request MarkNotificationReadRequestObject,
+) (MarkNotificationReadResponseObject, error) {
 	return MarkNotificationRead204Response{}, h.Notifications.MarkRead(ctx, getActor(ctx), request.ID)
 }
 
 // MarkAllNotificationsRead implements PATCH /notifications/read.
-func (h *Handlers) MarkAllNotificationsRead(ctx context.Context, _ MarkAllNotificationsReadRequestObject) (MarkAllNotificationsReadResponseObject, error) {
+func (h *Handlers) MarkAllNotificationsRead(
+	ctx context.Context, _ MarkAllNotificationsReadRequestObject,
+) (MarkAllNotificationsReadResponseObject, error) {
 	return MarkAllNotificationsRead204Response{}, h.Notifications.MarkAllRead(ctx, getActor(ctx))
 }
 

@@ -9,7 +9,9 @@ import (
 )
 
 // GetPrivacyPage implements GET /privacy.
-func (h *Handlers) GetPrivacyPage(_ context.Context, request GetPrivacyPageRequestObject) (GetPrivacyPageResponseObject, error) {
+func (h *Handlers) GetPrivacyPage(
+	_ context.Context, request GetPrivacyPageRequestObject,
+) (GetPrivacyPageResponseObject, error) {
 	html, err := h.renderPage(legal.PagePrivacy, request.Params.Language)
 	return GetPrivacyPage200TextHTMLResponse{Body: html}, err
 }

@@ -18,7 +18,7 @@ import (
 	"vizita.app/server/internal/apperror"
 )
 
-// statusClientClosedRequest is nginx's status for a request that its client abandoned.
+// statusClientClosedRequest is nginx's status for a request that its client cancelled.
 const statusClientClosedRequest = 499
 
 var statusByKind = map[apperror.Kind]int{
@@ -40,7 +40,7 @@ type problemWriter struct {
 
 func (p problemWriter) write(w http.ResponseWriter, r *http.Request, err error) {
 	if observed, ok := w.(middleware.WrapResponseWriter); ok && observed.Status() != 0 {
-		// The response has begun, so err is a failed write to a client that left.
+		// The response has begun, so err is a failed write to a disconnected client.
 		return
 	}
 	if errors.Is(err, context.Canceled) {
@@ -87,7 +87,7 @@ func writeProblem(w http.ResponseWriter, status int, code ProblemCode, fields ap
 	}
 	w.Header().Set("Content-Type", "application/problem+json")
 	w.WriteHeader(status)
-	// Encoding fails only if the client has left, and then no response can reach it.
+	// Encoding fails only if the client has disconnected, and then no response can reach it.
 	_ = json.NewEncoder(w).Encode(problem)
 }
 

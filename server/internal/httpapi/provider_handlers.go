@@ -29,7 +29,9 @@ func (h *Handlers) CreateProvider(
 }
 
 // GetProvider implements GET /providers/{id}.
-func (h *Handlers) GetProvider(ctx context.Context, request GetProviderRequestObject) (GetProviderResponseObject, error) {
+func (h *Handlers) GetProvider(
+	ctx context.Context, request GetProviderRequestObject,
+) (GetProviderResponseObject, error) {
 	profile, err := h.Providers.GetProfile(ctx, request.ID)
 	if err != nil {
 		return nil, err
@@ -58,7 +60,9 @@ func (h *Handlers) GetListing(ctx context.Context, request GetListingRequestObje
 }
 
 // UploadPhoto implements PUT /providers/{id}/photo.
-func (h *Handlers) UploadPhoto(ctx context.Context, request UploadPhotoRequestObject) (UploadPhotoResponseObject, error) {
+func (h *Handlers) UploadPhoto(
+	ctx context.Context, request UploadPhotoRequestObject,
+) (UploadPhotoResponseObject, error) {
 	upload, err := readPhotoPart(request.Body)
 	if err != nil {
 		return nil, err
@@ -85,7 +89,9 @@ func readPhotoPart(form *multipart.Reader) (io.Reader, error) {
 }
 
 // DeletePhoto implements DELETE /providers/{id}/photo.
-func (h *Handlers) DeletePhoto(ctx context.Context, request DeletePhotoRequestObject) (DeletePhotoResponseObject, error) {
+func (h *Handlers) DeletePhoto(
+	ctx context.Context, request DeletePhotoRequestObject,
+) (DeletePhotoResponseObject, error) {
 	listing, err := h.Providers.DeletePhoto(ctx, getActor(ctx), request.ID)
 	if err != nil {
 		return nil, err

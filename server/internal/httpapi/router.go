@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"slices"
+	"strings"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/klauspost/compress/gzhttp"
@@ -29,7 +31,7 @@ func NewRouter(handlers *Handlers, settings config.Server, logger *slog.Logger) 
 
 	mux := chi.NewRouter()
 	mux.Use(observeRequests(logger), recoverPanics(problems), setDefaultHeaders)
-	mux.Use(resolveClientAddress(settings.TrustedProxies))
+	mux.Use(resolveClientAddress(settings.TrustedProxies), omitEmptyParameters)
 	if settings.RateLimitPerMinute > 0 {
 		mux.Use(limitRate(settings.RateLimitPerMinute, problems))
 	}
@@ -56,6 +58,18 @@ func setDefaultHeaders(next http.Handler) http.Handler {
 		header.Set("X-Content-Type-Options", "nosniff")
 		header.Set("Referrer-Policy", "no-referrer")
 		header.Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'")
+		next.ServeHTTP(w, r)
+	})
+}
+
+// omitEmptyParameters makes "?cityId=" mean no filter, as it does when a client fills in a URL template.
+func omitEmptyParameters(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		pairs := slices.DeleteFunc(strings.Split(r.URL.RawQuery, "&"), func(pair string) bool {
+			_, value, _ := strings.Cut(pair, "=")
+			return value == ""
+		})
+		r.URL.RawQuery = strings.Join(pairs, "&")
 		next.ServeHTTP(w, r)
 	})
 }

@@ -34,9 +34,9 @@ func NewScheduler(pool *pgxpool.Pool, logger *slog.Logger, jobs ...Job) *Schedul
 
 // Run runs each job on its schedule until ctx ends, and then waits for those in progress.
 func (s *Scheduler) Run(ctx context.Context) {
-	timetable := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	for _, job := range s.jobs {
-		_, err := timetable.AddFunc(job.Schedule, func() {
+		_, err := scheduler.AddFunc(job.Schedule, func() {
 			if err := s.runExclusively(ctx, job); err != nil && ctx.Err() == nil {
 				s.logger.Error("job failed", "job", job.Name, "error", err)
 			}
@@ -45,9 +45,9 @@ func (s *Scheduler) Run(ctx context.Context) {
 			panic(fmt.Errorf("schedule job %s: %w", job.Name, err))
 		}
 	}
-	timetable.Start()
+	scheduler.Start()
 	<-ctx.Done()
-	<-timetable.Stop().Done()
+	<-scheduler.Stop().Done()
 }
 
 // RunAll runs each job once, whatever its schedule.
@@ -62,7 +62,7 @@ func (s *Scheduler) RunAll(ctx context.Context) error {
 }
 
 // runExclusively skips job if another instance is running it. The lock has a connection of its own, so it
-// takes none from the pool that the job needs, and PostgreSQL releases it if this process dies.
+// takes none from the pool that the job needs, and PostgreSQL releases it if this process terminates.
 func (s *Scheduler) runExclusively(ctx context.Context, job Job) (err error) {
 	conn, err := pgx.ConnectConfig(ctx, s.pool.Config().ConnConfig)
 	if err != nil {

@@ -87,7 +87,7 @@ func (h *Hub) Accept(w http.ResponseWriter, r *http.Request, token string) error
 		return apperror.ErrMalformedRequest
 	}
 	if err != nil {
-		// The connection is hijacked and closed, so there is nobody to answer.
+		// The connection is hijacked and closed, so no response can be written.
 		h.logger.DebugContext(r.Context(), "socket handshake failed", "error", err)
 		return nil
 	}

@@ -41,7 +41,7 @@ func TestBookingOnOneInstanceUpdatesAnInboxOnAnother(t *testing.T) {
 	assert.Contains(t, inbox.readUntil(httpapi.LiveEventTopicNotifications), appointmentsEvent)
 }
 
-func TestManagerHearsOfARequestToALinkedProfessional(t *testing.T) {
+func TestManagerReceivesAnEventForARequestToALinkedProfessional(t *testing.T) {
 	server := startServer(t)
 	clinicID := server.CreateProvider(fixture.Provider{Kind: "clinic"})
 	providerID := server.CreateProvider(fixture.Provider{ClinicID: &clinicID})
@@ -52,7 +52,7 @@ func TestManagerHearsOfARequestToALinkedProfessional(t *testing.T) {
 	assert.Contains(t, inbox.readUntil(httpapi.LiveEventTopicAppointments), appointmentsEvent)
 }
 
-func TestGuestHearsOnlyOfTheSlotsThatItLastWatched(t *testing.T) {
+func TestGuestReceivesEventsOnlyForItsLatestWatchCommand(t *testing.T) {
 	server := apitest.NewServer(t)
 	formerID, watchedID := server.CreateProvider(fixture.Provider{}), server.CreateProvider(fixture.Provider{})
 	guest := connect(t, startHub(t, server))
@@ -84,7 +84,7 @@ func TestScheduleChangeReachesAnOpenSlotPicker(t *testing.T) {
 	}
 }
 
-func TestUserHearsNothingOfAnotherUsersAppointments(t *testing.T) {
+func TestUserReceivesNoEventForAnotherUsersAppointments(t *testing.T) {
 	server := apitest.NewServer(t)
 	providerID := server.CreateProvider(fixture.Provider{})
 	patient, bystander := server.CreatePatient(fixture.User{}), server.CreatePatient(fixture.User{})

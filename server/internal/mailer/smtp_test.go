@@ -61,7 +61,7 @@ func TestRefusalOmitsTheRecipient(t *testing.T) {
 	assert.NotContains(t, err.Error(), "ana@example.com")
 }
 
-func TestSendToASilentServerEndsWithItsContext(t *testing.T) {
+func TestSendToAnUnresponsiveServerEndsWithItsContext(t *testing.T) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	defer listener.Close()

@@ -12,7 +12,7 @@ import (
 var carriageReturnRemover = strings.NewReplacer("\r", "")
 
 // changesCalendar reports whether the mail adds, updates or removes an entry in the patient's calendar.
-// Staff get no attachment: they are not told about their colleagues' changes, so it would go stale.
+// Staff get no attachment: they are not notified of their colleagues' changes, so it would become outdated.
 func (m mail) changesCalendar() bool {
 	switch m.Type {
 	case BookingConfirmed, BookingMoved, BookingCancelled, RequestAccepted, RequestCancelled, AddressChanged:

@@ -43,7 +43,7 @@ const (
 	ByStaff
 )
 
-// Event is something that its subject's users are told about.
+// Event is a change of which the users of its subject are notified.
 type Event struct {
 	Type Type
 	// SubjectID is the id of the booking, request, invitation or provider that Type refers to.

@@ -76,7 +76,7 @@ func loadMail(ctx context.Context, db database.Querier, notificationID uuid.UUID
 		notificationID)
 }
 
-// isObsolete reports whether the mail has become untrue or unwanted since it was recorded.
+// isObsolete reports whether the mail no longer applies, or its recipient has turned it off.
 func (m mail) isObsolete(now time.Time) bool {
 	switch m.Type {
 	case BookingReminder, RequestReminder:

@@ -56,7 +56,7 @@ func (p *practice) sendEveryKindOfMail() []mailer.Message {
 }
 
 // With -artifacts, the test keeps each HTML body for review in a browser.
-func TestEveryMailHasASubjectThatNamesNobody(t *testing.T) {
+func TestEveryMailHasASubjectWithoutNames(t *testing.T) {
 	for _, language := range []string{"sq", "en"} {
 		p := newPractice(t)
 		p.Exec(`UPDATE users SET language = $1`, language)

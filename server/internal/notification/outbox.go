@@ -22,7 +22,7 @@ const (
 	// attemptTimeout bounds an attempt together with its queries.
 	attemptTimeout = mailer.SendTimeout + 10*time.Second
 	// leaseDuration hides a claimed mail from other instances. It outlasts attemptTimeout,
-	// so it only elapses when the claiming instance died.
+	// so it only elapses when the claiming instance terminated.
 	leaseDuration   = 2 * attemptTimeout
 	firstRetryDelay = 5 * time.Second
 	maxRetryDelay   = 5 * time.Minute
@@ -50,7 +50,9 @@ type Outbox struct {
 }
 
 // NewOutbox returns an Outbox.
-func NewOutbox(pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, settings config.Server, logger *slog.Logger) *Outbox {
+func NewOutbox(
+	pool *pgxpool.Pool, clock clock.Clock, sender mailer.Sender, settings config.Server, logger *slog.Logger,
+) *Outbox {
 	return &Outbox{pool: pool, clock: clock, sender: sender, settings: settings, logger: logger}
 }
 

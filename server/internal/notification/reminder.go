@@ -9,7 +9,7 @@ import (
 const reminderLeadTime = 24 * time.Hour
 
 // RecordDueReminders reminds patients of the appointments that start within reminderLeadTime.
-// It skips a patient who was already told about that start within the same period, as when they
+// It skips a patient who was already notified of that start within the same period, as when they
 // book for tomorrow. It is idempotent, and meant to run every minute.
 func (s *Service) RecordDueReminders(ctx context.Context) error {
 	_, err := s.pool.Exec(ctx, withMail(`
@@ -24,11 +24,11 @@ func (s *Service) RecordDueReminders(ctx context.Context) error {
 		WHERE is_scheduled AND starts_at > $1 AND starts_at <= $1::timestamptz + $2::interval
 			AND NOT EXISTS (
 				SELECT
-				FROM notifications told
-				WHERE told.membership_id = memberships.id
-					AND coalesce(told.booking_id, told.request_id) = appointment.id
-					AND told.starts_at = appointment.starts_at
-					AND told.created_at >= appointment.starts_at - $2::interval
+				FROM notifications earlier
+				WHERE earlier.membership_id = memberships.id
+					AND coalesce(earlier.booking_id, earlier.request_id) = appointment.id
+					AND earlier.starts_at = appointment.starts_at
+					AND earlier.created_at >= appointment.starts_at - $2::interval
 			)
 		ON CONFLICT DO NOTHING`),
 		s.clock.Now(), reminderLeadTime)

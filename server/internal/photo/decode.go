@@ -44,18 +44,18 @@ func readHeader(data []byte) (header, error) {
 
 // decodeSquare returns the centre of data, upright, in sRGB, and on white where it is transparent.
 func decodeSquare(data []byte, header header, maxSide int) (image.Image, error) {
-	picture, err := imaging.Decode(bytes.NewReader(data),
+	img, err := imaging.Decode(bytes.NewReader(data),
 		// By default imaging passes a file that it cannot decode to ImageMagick.
 		imaging.Backends(imaging.GO_IMAGE),
 		imaging.AutoOrientation(!header.hasDamagedEXIF))
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", apperror.ErrUnsupportedImage, err)
 	}
-	return imaging.PasteOntoBackground(cropSquare(picture, maxSide), color.White), nil
+	return imaging.PasteOntoBackground(cropSquare(img, maxSide), color.White), nil
 }
 
-// cropSquare returns the central square of picture, scaled down to at most maxSide pixels.
-func cropSquare(picture image.Image, maxSide int) image.Image {
-	side := min(picture.Bounds().Dx(), picture.Bounds().Dy())
-	return imaging.Fit(imaging.CropCenter(picture, side, side), maxSide, maxSide, imaging.CatmullRom)
+// cropSquare returns the central square of img, scaled down to at most maxSide pixels.
+func cropSquare(img image.Image, maxSide int) image.Image {
+	side := min(img.Bounds().Dx(), img.Bounds().Dy())
+	return imaging.Fit(imaging.CropCenter(img, side, side), maxSide, maxSide, imaging.CatmullRom)
 }

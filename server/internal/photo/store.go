@@ -109,9 +109,9 @@ func (s *Store) decodeWithinBudget(ctx context.Context, data []byte) (image.Imag
 	return decodeSquare(data, header, profileSidePixels)
 }
 
-func (s *Store) writeJPEG(name string, picture image.Image) error {
+func (s *Store) writeJPEG(name string, img image.Image) error {
 	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, picture, &jpeg.Options{Quality: jpegQuality}); err != nil {
+	if err := jpeg.Encode(&encoded, img, &jpeg.Options{Quality: jpegQuality}); err != nil {
 		return err
 	}
 	file, err := os.OpenFile(filepath.Join(s.directory, name), os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o640)

@@ -30,21 +30,21 @@ var (
 
 // drawHalves returns an image whose left half is red and whose right half is blue.
 func drawHalves(width, height int) image.Image {
-	picture := image.NewRGBA(image.Rect(0, 0, width, height))
-	draw.Draw(picture, picture.Bounds(), image.NewUniform(blue), image.Point{}, draw.Src)
-	draw.Draw(picture, image.Rect(0, 0, width/2, height), image.NewUniform(red), image.Point{}, draw.Src)
-	return picture
+	img := image.NewRGBA(image.Rect(0, 0, width, height))
+	draw.Draw(img, img.Bounds(), image.NewUniform(blue), image.Point{}, draw.Src)
+	draw.Draw(img, image.Rect(0, 0, width/2, height), image.NewUniform(red), image.Point{}, draw.Src)
+	return img
 }
 
-func encodeJPEG(t *testing.T, picture image.Image) []byte {
+func encodeJPEG(t *testing.T, img image.Image) []byte {
 	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, picture, nil))
+	require.NoError(t, jpeg.Encode(&encoded, img, nil))
 	return encoded.Bytes()
 }
 
-func encodePNG(t *testing.T, picture image.Image) []byte {
+func encodePNG(t *testing.T, img image.Image) []byte {
 	var encoded bytes.Buffer
-	require.NoError(t, png.Encode(&encoded, picture))
+	require.NoError(t, png.Encode(&encoded, img))
 	return encoded.Bytes()
 }
 
@@ -79,9 +79,9 @@ func saveAndRead(t *testing.T, upload []byte, size photo.Size) []byte {
 }
 
 func saveAndDecode(t *testing.T, upload []byte, size photo.Size) image.Image {
-	picture, err := jpeg.Decode(bytes.NewReader(saveAndRead(t, upload, size)))
+	img, err := jpeg.Decode(bytes.NewReader(saveAndRead(t, upload, size)))
 	require.NoError(t, err)
-	return picture
+	return img
 }
 
 func assertColor(t *testing.T, expected color.RGBA, actual color.Color) {
@@ -98,16 +98,16 @@ func TestSaveResizesForCardAndProfile(t *testing.T) {
 }
 
 func TestSaveDoesNotEnlargeSmallWebP(t *testing.T) {
-	picture := saveAndDecode(t, readTestFile(t, "red.webp"), photo.SizeProfile)
+	img := saveAndDecode(t, readTestFile(t, "red.webp"), photo.SizeProfile)
 
-	assert.Equal(t, image.Pt(48, 48), picture.Bounds().Size())
+	assert.Equal(t, image.Pt(48, 48), img.Bounds().Size())
 }
 
 func TestSaveTurnsPhotoUpright(t *testing.T) {
-	picture := saveAndDecode(t, addClockwiseRotation(encodeJPEG(t, drawHalves(100, 100))), photo.SizeProfile)
+	img := saveAndDecode(t, addClockwiseRotation(encodeJPEG(t, drawHalves(100, 100))), photo.SizeProfile)
 
-	assertColor(t, red, picture.At(90, 10))
-	assertColor(t, blue, picture.At(10, 90))
+	assertColor(t, red, img.At(90, 10))
+	assertColor(t, blue, img.At(10, 90))
 }
 
 func TestSaveAcceptsDamagedEXIF(t *testing.T) {
@@ -124,9 +124,9 @@ func TestSaveStripsMetadata(t *testing.T) {
 }
 
 func TestSaveFillsTransparencyWithWhite(t *testing.T) {
-	picture := saveAndDecode(t, encodePNG(t, image.NewNRGBA(image.Rect(0, 0, 20, 20))), photo.SizeCard)
+	img := saveAndDecode(t, encodePNG(t, image.NewNRGBA(image.Rect(0, 0, 20, 20))), photo.SizeCard)
 
-	assertColor(t, color.RGBA{R: 255, G: 255, B: 255}, picture.At(10, 10))
+	assertColor(t, color.RGBA{R: 255, G: 255, B: 255}, img.At(10, 10))
 }
 
 func TestSaveRefusesFileAndWritesNothing(t *testing.T) {

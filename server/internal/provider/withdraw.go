@@ -25,7 +25,9 @@ const (
 // Withdraw hides the profiles of a deleted account and erases their details. Patients keep what identifies
 // their appointment: the specialties, the city and the name of a clinic. The caller holds the locks of providerIDs
 // and their linked professionals, and removes the files of photoIDs after tx commits.
-func Withdraw(ctx context.Context, tx pgx.Tx, providerIDs []uuid.UUID, now time.Time) (photoIDs []uuid.UUID, err error) {
+func Withdraw(
+	ctx context.Context, tx pgx.Tx, providerIDs []uuid.UUID, now time.Time,
+) (photoIDs []uuid.UUID, err error) {
 	for _, providerID := range providerIDs {
 		if err := Hide(ctx, tx, providerID, withdrawalReason, now); err != nil {
 			return nil, err

@@ -37,11 +37,6 @@ func (p practice) listStarts(t *testing.T, dayOffset int) []string {
 	return formatStarts(days[dayOffset])
 }
 
-func requireFieldError(t *testing.T, err error, field string, code apperror.FieldCode) {
-	t.Helper()
-	require.Equal(t, apperror.NewFieldError(field, code), err)
-}
-
 func TestListSlotsOmitsOnlyConfirmedBookings(t *testing.T) {
 	p := newPractice(t, fixture.Provider{})
 	p.CreateBooking(fixture.Booking{ProviderID: p.providerID, Start: fixture.GetInstant(1, 9, 0)})
@@ -68,7 +63,7 @@ func TestListSlotsRefusesTheServiceOfAnotherProvider(t *testing.T) {
 
 	_, err := p.service.ListSlots(t.Context(), schedule.SlotQuery{ProviderID: p.providerID, ServiceID: &serviceID})
 
-	requireFieldError(t, err, "serviceId", apperror.Invalid)
+	fixture.RequireFieldError(t, err, "serviceId", apperror.Invalid)
 }
 
 func TestListSlotsFromALaterDateStillEndsOnDay13(t *testing.T) {
@@ -159,7 +154,7 @@ func TestUpdateSettingsRefusesOverlappingIntervals(t *testing.T) {
 		SlotMinutes: 30, WeeklyHours: []schedule.WeeklyInterval{newInterval(1, 9, 13), newInterval(1, 12, 17)},
 	})
 
-	requireFieldError(t, err, "weeklyHours.1.start", apperror.Overlapping)
+	fixture.RequireFieldError(t, err, "weeklyHours.1.start", apperror.Overlapping)
 }
 
 func TestUpdateSettingsRefusesAnEmptyInterval(t *testing.T) {
@@ -169,7 +164,7 @@ func TestUpdateSettingsRefusesAnEmptyInterval(t *testing.T) {
 		SlotMinutes: 30, WeeklyHours: []schedule.WeeklyInterval{newInterval(1, 9, 9)},
 	})
 
-	requireFieldError(t, err, "weeklyHours.0.end", apperror.EndBeforeStart)
+	fixture.RequireFieldError(t, err, "weeklyHours.0.end", apperror.EndBeforeStart)
 }
 
 func TestUpdateSettingsChecksTheActor(t *testing.T) {

@@ -12,7 +12,7 @@ import (
 type SlotDay struct {
 	Date  localtime.Date
 	Slots []Period
-	// IsClosed tells a day without hours, or a day off, from one that is fully booked.
+	// IsClosed distinguishes a day without hours, or a day off, from one that is fully booked.
 	IsClosed bool
 }
 
@@ -54,7 +54,7 @@ func (c *Calendar) FindNextSlot(window Window) (start time.Time, isFound bool) {
 }
 
 // CheckSlot returns the free slot that ListSlots offers at start.
-// It returns ErrConflict if only a booking is in the way, and ErrSlotNotOffered for any other start.
+// It returns ErrConflict if only a booking overlaps that slot, and ErrSlotNotOffered for any other start.
 func (c *Calendar) CheckSlot(window Window, start time.Time, durationMinutes int) (Period, error) {
 	var match Period
 	isOffered := false

@@ -109,7 +109,7 @@ func TestCreateTimeOffSavesNothingIfOneItemIsRefused(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, err := p.service.CreateTimeOff(t.Context(), p.owner, p.providerID, []schedule.TimeOffInput{tomorrowOff, test.input})
 
-			requireFieldError(t, err, "items.1."+test.field, test.code)
+			fixture.RequireFieldError(t, err, "items.1."+test.field, test.code)
 			assert.Empty(t, p.listTimeOff(t))
 		})
 	}

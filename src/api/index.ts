@@ -18,14 +18,19 @@ export {tagTypes};
 
 type TagType = (typeof tagTypes)[number];
 
-const provide = (...providesTags: TagType[]) => ({providesTags});
+const provideTags = (...providesTags: TagType[]) => ({providesTags});
 
 /** A refused write also invalidates: a conflict means that the cache is stale. */
-const invalidate = (...invalidatesTags: TagType[]) => ({invalidatesTags});
+const invalidateTags = (...invalidatesTags: TagType[]) => ({invalidatesTags});
 
-const appointmentWrite = invalidate('Appointments', 'Slots', 'Account');
-const scheduleWrite = invalidate('Schedule', 'Slots', 'Provider', 'Listing');
-const listingWrite = invalidate(
+const appointmentWrite = invalidateTags('Appointments', 'Slots', 'Account');
+const scheduleWrite = invalidateTags(
+  'Schedule',
+  'Slots',
+  'Provider',
+  'Listing',
+);
+const listingWrite = invalidateTags(
   'Listing',
   'Provider',
   'Account',
@@ -33,7 +38,7 @@ const listingWrite = invalidate(
   'Schedule',
   'Search',
 );
-const teamWrite = invalidate(
+const teamWrite = invalidateTags(
   ...listingWrite.invalidatesTags,
   'Invitations',
   'Notifications',
@@ -41,57 +46,57 @@ const teamWrite = invalidate(
 
 const taggedApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    getAccount: provide('Account'),
-    updateAccount: invalidate('Account'),
-    changePassword: invalidate('Account'),
+    getAccount: provideTags('Account'),
+    updateAccount: invalidateTags('Account'),
+    changePassword: invalidateTags('Account'),
 
-    searchProviders: provide('Search'),
-    getProvider: provide('Provider'),
-    getListing: provide('Listing'),
+    searchProviders: provideTags('Search'),
+    getProvider: provideTags('Provider'),
+    getListing: provideTags('Listing'),
     createProvider: listingWrite,
     updateProvider: listingWrite,
     deletePhoto: listingWrite,
 
-    listSlots: provide('Slots'),
-    listStaffSlots: provide('Slots'),
-    listRescheduleSlots: provide('Slots'),
-    getSchedule: provide('Schedule'),
-    listBlockedDates: provide('Schedule', 'Appointments'),
-    listCalendars: provide('Schedule'),
-    getAgenda: provide('Schedule', 'Appointments'),
-    listAgendaDays: provide('Schedule', 'Appointments'),
+    listSlots: provideTags('Slots'),
+    listStaffSlots: provideTags('Slots'),
+    listRescheduleSlots: provideTags('Slots'),
+    getSchedule: provideTags('Schedule'),
+    listBlockedDates: provideTags('Schedule', 'Appointments'),
+    listCalendars: provideTags('Schedule'),
+    getAgenda: provideTags('Schedule', 'Appointments'),
+    listAgendaDays: provideTags('Schedule', 'Appointments'),
     updateSchedule: scheduleWrite,
     createBlockedDates: scheduleWrite,
     deleteBlockedDate: scheduleWrite,
 
-    listBookings: provide('Appointments'),
-    getBooking: provide('Appointments'),
-    listRequests: provide('Appointments'),
-    getRequest: provide('Appointments'),
-    getRequestOverlap: provide('Appointments'),
+    listBookings: provideTags('Appointments'),
+    getBooking: provideTags('Appointments'),
+    listRequests: provideTags('Appointments'),
+    getRequest: provideTags('Appointments'),
+    getRequestOverlap: provideTags('Appointments'),
     createBooking: appointmentWrite,
     createStaffBooking: appointmentWrite,
     cancelBooking: appointmentWrite,
     rescheduleBooking: appointmentWrite,
-    setEarlierSlotAlert: invalidate('Appointments'),
+    setEarlierSlotAlert: invalidateTags('Appointments'),
     createRequest: appointmentWrite,
     acceptRequest: appointmentWrite,
     declineRequest: appointmentWrite,
     cancelRequest: appointmentWrite,
 
-    getClinicTeam: provide('Team'),
-    listInvitations: provide('Invitations'),
+    getClinicTeam: provideTags('Team'),
+    listInvitations: provideTags('Invitations'),
     createClinicProfessional: teamWrite,
-    createInvitation: invalidate('Team'),
-    revokeInvitation: invalidate('Team'),
+    createInvitation: invalidateTags('Team'),
+    revokeInvitation: invalidateTags('Team'),
     removeClinicManager: teamWrite,
     unlinkProvider: teamWrite,
     acceptInvitation: teamWrite,
     declineInvitation: teamWrite,
 
-    listNotifications: provide('Notifications'),
-    markNotificationRead: invalidate('Notifications'),
-    markAllNotificationsRead: invalidate('Notifications'),
+    listNotifications: provideTags('Notifications'),
+    markNotificationRead: invalidateTags('Notifications'),
+    markAllNotificationsRead: invalidateTags('Notifications'),
   },
 });
 
@@ -104,7 +109,7 @@ const infiniteQueryOptions = {
 
 function definePagedList(url: string, tagType: TagType) {
   return {
-    ...provide(tagType),
+    ...provideTags(tagType),
     infiniteQueryOptions,
     query: ({
       queryArg,

@@ -36,7 +36,7 @@ function DeletionDialog({onCancel}: {onCancel(): void}) {
   );
   const [deleteAccount, {isLoading, error}] = api.useDeleteAccountMutation();
 
-  async function confirm() {
+  async function confirmDeletion() {
     const result = await deleteAccount();
     if (!result.error) {
       dispatch(signedOut());
@@ -53,7 +53,7 @@ function DeletionDialog({onCancel}: {onCancel(): void}) {
       confirmLabel={t('account.deletion.confirm')}
       isSubmitting={isLoading}
       error={error}
-      onConfirm={confirm}
+      onConfirm={confirmDeletion}
       onCancel={onCancel}>
       <IconText icon="eraser" color="text">
         {t('account.deletion.data')}

@@ -16,13 +16,13 @@ export function NameRow({displayName}: {displayName: string}) {
   const [updateAccount, {isLoading, error, reset}] = useUpdateAccount();
   const form = useForm({defaultValues: {displayName}, resolver});
 
-  function open() {
+  function openSheet() {
     form.reset({displayName});
     reset();
     setIsOpen(true);
   }
 
-  const save = form.handleSubmit(async values => {
+  const saveName = form.handleSubmit(async values => {
     const saveError = await updateAccount(values);
     if (!saveError) {
       setIsOpen(false);
@@ -36,7 +36,7 @@ export function NameRow({displayName}: {displayName: string}) {
         icon="account-outline"
         title={t('auth.name')}
         description={displayName}
-        onPress={open}
+        onPress={openSheet}
       />
       <Sheet
         title={t('auth.name')}
@@ -48,7 +48,7 @@ export function NameRow({displayName}: {displayName: string}) {
             label={t('common.actions.save')}
             loading={isLoading}
             error={error}
-            onPress={save}
+            onPress={saveName}
           />
         }>
         <NameField
@@ -56,7 +56,7 @@ export function NameRow({displayName}: {displayName: string}) {
           control={form.control}
           name="displayName"
           returnKeyType="done"
-          onSubmitEditing={() => save()}
+          onSubmitEditing={() => saveName()}
         />
       </Sheet>
     </>

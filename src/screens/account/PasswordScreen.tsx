@@ -38,7 +38,7 @@ export function PasswordScreen({navigation}: ScreenProps<'Password'>) {
     resolver: createResolver(hasPassword ? changeSchema : firstPasswordSchema),
   });
 
-  const save = form.handleSubmit(async passwordChangeInput => {
+  const savePassword = form.handleSubmit(async passwordChangeInput => {
     setError(undefined);
     const result = await changePassword({passwordChangeInput});
     if (!result.error) {
@@ -63,7 +63,7 @@ export function PasswordScreen({navigation}: ScreenProps<'Password'>) {
           label={t('common.actions.save')}
           loading={isLoading}
           error={error}
-          onPress={save}
+          onPress={savePassword}
         />
       }>
       <ScrollContent>
@@ -80,7 +80,7 @@ export function PasswordScreen({navigation}: ScreenProps<'Password'>) {
           <NewPasswordField
             control={form.control}
             name="newPassword"
-            onSubmitEditing={() => save()}
+            onSubmitEditing={() => savePassword()}
           />
         </Card>
         <Notice icon="cellphone-lock" message={t('account.password.notice')} />

@@ -17,7 +17,7 @@ export function PasswordStep({flow, reason}: StepProps) {
         <FooterPrompt
           question={t('auth.newHere')}
           label={t('auth.createAccount')}
-          onPress={() => flow.open('signUp')}
+          onPress={() => flow.openStep('signUp')}
         />
       }>
       <EmailField
@@ -34,7 +34,7 @@ export function PasswordStep({flow, reason}: StepProps) {
         compact
         variant="text"
         label={t('auth.forgotPassword')}
-        onPress={() => flow.open('resetEmail')}
+        onPress={() => flow.openStep('resetEmail')}
         style={styles.forgot}
       />
       <SubmitButton
@@ -46,7 +46,7 @@ export function PasswordStep({flow, reason}: StepProps) {
       <Button
         variant="outlined"
         label={t('auth.useCode')}
-        onPress={() => flow.open('codeEmail')}
+        onPress={() => flow.openStep('codeEmail')}
       />
     </AuthCard>
   );

@@ -39,7 +39,7 @@ export function ResendButton({email, onSent}: {email: string; onSent(): void}) {
   const {seconds, restart} = useCountdown(resendDelayMs);
   const [requestCode, {isLoading, error}] = api.useRequestCodeMutation();
 
-  async function resend() {
+  async function resendCode() {
     const result = await requestCode({codeRequestInput: {email, language}});
     if (!result.error) {
       restart();
@@ -57,7 +57,7 @@ export function ResendButton({email, onSent}: {email: string; onSent(): void}) {
         label={seconds ? t('auth.resendIn', {seconds}) : t('auth.resend')}
         disabled={seconds > 0 || !isOnline}
         loading={isLoading}
-        onPress={resend}
+        onPress={resendCode}
       />
     </>
   );

@@ -39,7 +39,7 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
   const isExpired = useAppSelector(selectIsSessionExpired);
   const {next, reason} = route.params ?? {};
 
-  function finish(session: Session) {
+  function finishSignIn(session: Session) {
     if (!selectPreferredLanguage(store.getState())) {
       store.dispatch(languageSelected(session.user.language));
     }
@@ -54,7 +54,7 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
       navigation.pop();
     }
   }
-  const flow = useAuthFlow(finish);
+  const flow = useAuthFlow(finishSignIn);
 
   usePreventRemove(flow.canGoBack || isExpired, ({data: {action}}) => {
     if (action.type === 'GO_BACK' && flow.canGoBack) {

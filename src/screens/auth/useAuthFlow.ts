@@ -75,7 +75,8 @@ export function useAuthFlow(onSignedIn: (session: Session) => void) {
     error,
     isSubmitting,
     canGoBack: steps.length > 0,
-    open: (nextStep: Step) => showSteps([...steps, nextStep], form.getValues()),
+    openStep: (nextStep: Step) =>
+      showSteps([...steps, nextStep], form.getValues()),
     goBack: () =>
       showSteps(steps.slice(0, -1), {...form.getValues(), code: ''}),
     submit() {

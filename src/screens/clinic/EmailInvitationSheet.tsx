@@ -39,7 +39,7 @@ export function EmailInvitationSheet({
   const [createInvitation, creation] = api.useCreateInvitationMutation();
   const isFieldError = getErrorCode(creation.error) === 'validation_failed';
 
-  const submit = form.handleSubmit(async ({email}) => {
+  const sendInvitation = form.handleSubmit(async ({email}) => {
     const {error} = await createInvitation({
       id: clinicId,
       invitationInput: {...invitation, email},
@@ -63,7 +63,7 @@ export function EmailInvitationSheet({
           label={t('clinic.invite.send')}
           loading={creation.isLoading}
           error={isFieldError ? undefined : creation.error}
-          onPress={submit}
+          onPress={sendInvitation}
         />
       }>
       <Text variant="small" color="secondary">
@@ -80,7 +80,7 @@ export function EmailInvitationSheet({
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => sendInvitation()}
       />
     </Sheet>
   );

@@ -87,7 +87,7 @@ const useStyles = createStyles(({colors}) => ({
     alignItems: 'center',
     gap: spacing.small,
     paddingLeft: spacing.gap,
-    paddingRight: 2,
+    paddingRight: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },

@@ -1,9 +1,10 @@
 import {addAccountRoutes} from './accountRoutes';
-import {addAppointmentRoutes} from './appointmentRoutes';
+import {addBookingRoutes} from './bookingRoutes';
 import {addDirectoryRoutes} from './directoryRoutes';
 import {FakeApi} from './FakeApi';
 import {FakeLiveServer} from './FakeLiveServer';
 import {addNotificationRoutes} from './notificationRoutes';
+import {addRequestRoutes} from './requestRoutes';
 import type {FakeState} from './state';
 
 export * from './appointmentBuilders';
@@ -22,7 +23,8 @@ export function createFakeApi(records: Partial<FakeState> = {}) {
   const api = new FakeApi();
   addDirectoryRoutes(api, state);
   addAccountRoutes(api, state);
-  addAppointmentRoutes(api, state);
+  addBookingRoutes(api, state);
+  addRequestRoutes(api, state);
   addNotificationRoutes(api);
   return Object.assign(api, {state, live: new FakeLiveServer()});
 }

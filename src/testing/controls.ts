@@ -16,3 +16,6 @@ export async function pressControl(
 ) {
   await userEvent.press(await screen.findByRole(role, {name}));
 }
+
+export const pressButton = (name: string | RegExp) =>
+  pressControl('button', name);

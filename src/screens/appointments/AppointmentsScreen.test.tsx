@@ -9,8 +9,9 @@ import {
   shiftInstant,
   type FakeState,
 } from '../../../dev/fakeApi';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {findButton, pressButton} from '../booking/testSupport';
+import {findButton} from '../booking/testSupport';
 
 const provider = buildProvider();
 const session = buildSession();
@@ -35,9 +36,9 @@ test('a guest is asked to sign in', async () => {
 });
 
 test('a patient without bookings is sent to Search', async () => {
-  const {user} = await renderAppointments({});
+  await renderAppointments({});
 
-  await pressButton(user, 'Find a doctor');
+  await pressButton('Find a doctor');
 
   expect(screen.getByRole('tab', {name: 'Search'})).toBeSelected();
 });
@@ -83,36 +84,36 @@ test('the end of the list loads more past bookings', async () => {
 });
 
 test('a booking is cancelled after a confirmation', async () => {
-  const {user} = await renderAppointments({
+  await renderAppointments({
     bookings: [buildBooking(provider, session)],
   });
 
-  await pressButton(user, 'Cancel booking');
-  await pressButton(user, 'Yes, cancel');
+  await pressButton('Cancel booking');
+  await pressButton('Yes, cancel');
 
   expect(await screen.findByText('Cancelled by you')).toBeOnTheScreen();
 });
 
 test('a failed cancellation is shown in the dialog', async () => {
-  const {user, fakeApi} = await renderAppointments({
+  const {fakeApi} = await renderAppointments({
     bookings: [buildBooking(provider, session)],
   });
   fakeApi.fail('PATCH /bookings/:id/cancel', 500, 'internal_error');
 
-  await pressButton(user, 'Cancel booking');
-  await pressButton(user, 'Yes, cancel');
+  await pressButton('Cancel booking');
+  await pressButton('Yes, cancel');
 
   expect(await screen.findByText(/having a problem/)).toBeOnTheScreen();
 });
 
 test('cancelling 90 minutes ahead offers a call instead', async () => {
   const start = shiftInstant(new Date().toISOString(), 90);
-  const {user, controls} = await renderAppointments({
+  const {controls} = await renderAppointments({
     bookings: [buildBooking(provider, session, {start})],
   });
 
-  await pressButton(user, 'Cancel booking');
-  await pressButton(user, 'Call');
+  await pressButton('Cancel booking');
+  await pressButton('Call');
 
   expect(controls.getState().openedUrls).toEqual(['tel:+38344123456']);
 });
@@ -136,12 +137,12 @@ test('Book again opens the slot picker with the same service', async () => {
     name: 'Root canal',
     durationMin: 60,
   };
-  const {user} = await renderAppointments({
+  await renderAppointments({
     providers: [{...provider, services: [...provider.services, service]}],
     bookings: [{...buildPastVisit(-3), serviceId: service.id}],
   });
 
-  await pressButton(user, 'Book again');
+  await pressButton('Book again');
 
   expect(await screen.findByText('Root canal · 60 min')).toBeOnTheScreen();
 });

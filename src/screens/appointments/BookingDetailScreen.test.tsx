@@ -5,10 +5,11 @@ import {
   buildSession,
   createFakeApi,
   getInstant,
+  toProviderSummary,
 } from '../../../dev/fakeApi';
 import type {Booking} from '../../api';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {pressButton} from '../booking/testSupport';
 
 async function renderDetail(fields: Partial<Booking> = {}) {
   const provider = buildProvider();
@@ -33,6 +34,19 @@ test('a booking that the provider cancelled shows their note', async () => {
 
   expect(await screen.findByText('The doctor is ill')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Cancel booking'})).toBeNull();
+});
+
+test('a booking at a deleted profile offers neither a call nor directions', async () => {
+  await renderDetail({
+    status: 'cancelledByProvider',
+    provider: toProviderSummary(
+      buildProvider({status: 'hidden', phone: '', address: ''}),
+    ),
+  });
+
+  await screen.findByText('Cancelled by the practice');
+
+  expect(screen.queryByRole('button', {name: /^(Call|Directions)/})).toBeNull();
 });
 
 test('a booking of another user is not available', async () => {
@@ -66,11 +80,11 @@ test('the switch turns back off when saving fails', async () => {
 });
 
 test('one tap moves the booking to the earlier time', async () => {
-  const {user, booking} = await renderDetail({
+  const {booking} = await renderDetail({
     earlierSlotStart: getInstant(1, '09:00'),
   });
 
-  await pressButton(user, 'Move to this time');
+  await pressButton('Move to this time');
 
   expect(await screen.findByText(/^Moved to/)).toBeOnTheScreen();
   expect(booking.start).toBe(getInstant(1, '09:00'));
@@ -78,12 +92,12 @@ test('one tap moves the booking to the earlier time', async () => {
 
 test('an earlier time that was taken meanwhile is reported', async () => {
   const start = getInstant(1, '09:00');
-  const {user, fakeApi, provider} = await renderDetail({
+  const {fakeApi, provider} = await renderDetail({
     earlierSlotStart: start,
   });
   fakeApi.state.bookings.push(buildBooking(provider, undefined, {start}));
 
-  await pressButton(user, 'Move to this time');
+  await pressButton('Move to this time');
 
   expect(await screen.findByText('That time was just taken')).toBeOnTheScreen();
 });

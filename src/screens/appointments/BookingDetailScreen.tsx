@@ -33,7 +33,10 @@ export function BookingDetailScreen({route}: ScreenProps<'BookingDetail'>) {
     <Screen
       header={<Header title={t('appointments.detail.bookingTitle')} />}
       footer={
-        query.currentData && <BookingActions booking={query.currentData} />
+        // The profile of a deleted account has no phone and takes no appointments.
+        query.currentData?.provider.phone && (
+          <BookingActions booking={query.currentData} />
+        )
       }>
       <ScrollContent onRefresh={query.refetch}>
         <QueryContent query={query} skeleton={<CardListSkeleton count={2} />}>

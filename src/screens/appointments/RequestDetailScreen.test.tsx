@@ -8,8 +8,9 @@ import {
   shiftInstant,
 } from '../../../dev/fakeApi';
 import type {AppointmentRequest} from '../../api';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {findButton, pressButton} from '../booking/testSupport';
+import {findButton} from '../booking/testSupport';
 
 function renderDetail(fields: Partial<AppointmentRequest> = {}) {
   const provider = buildProvider();
@@ -33,20 +34,20 @@ test('an accepted request shows the proposed time and the note', async () => {
 });
 
 test('a pending request is cancelled after a confirmation', async () => {
-  const {user} = await renderDetail();
+  await renderDetail();
 
-  await pressButton(user, 'Cancel request');
-  await pressButton(user, 'Yes, cancel');
+  await pressButton('Cancel request');
+  await pressButton('Yes, cancel');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
 
 test('an accepted request 90 minutes ahead cannot be cancelled', async () => {
-  const {user} = await renderDetail({
+  await renderDetail({
     proposedStart: shiftInstant(new Date().toISOString(), 90),
   });
 
-  await pressButton(user, 'Cancel request');
+  await pressButton('Cancel request');
 
   expect(
     await screen.findByText('It’s too close to the time'),
@@ -54,9 +55,9 @@ test('an accepted request 90 minutes ahead cannot be cancelled', async () => {
 });
 
 test('an expired request can be sent again', async () => {
-  const {user} = await renderDetail({status: 'expired'});
+  await renderDetail({status: 'expired'});
 
-  await pressButton(user, 'Request again');
+  await pressButton('Request again');
 
   expect(await findButton('Send request')).toBeOnTheScreen();
 });

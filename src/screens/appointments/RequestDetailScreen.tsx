@@ -28,7 +28,10 @@ export function RequestDetailScreen({route}: ScreenProps<'RequestDetail'>) {
     <Screen
       header={<Header title={t('appointments.detail.requestTitle')} />}
       footer={
-        query.currentData && <RequestActions request={query.currentData} />
+        // The profile of a deleted account has no phone and takes no appointments.
+        query.currentData?.provider.phone && (
+          <RequestActions request={query.currentData} />
+        )
       }>
       <ScrollContent onRefresh={query.refetch}>
         <QueryContent query={query} skeleton={<CardListSkeleton count={2} />}>

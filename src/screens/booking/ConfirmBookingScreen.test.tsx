@@ -7,8 +7,9 @@ import {
   getInstant,
   shiftInstant,
 } from '../../../dev/fakeApi';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {findButton, pickTomorrow, pressButton, querySlot} from './testSupport';
+import {findButton, pickTomorrow, querySlot} from './testSupport';
 
 const noteLabel = 'Note for the doctor (optional)';
 
@@ -21,17 +22,17 @@ async function openConfirmation({
     session,
     route: {name: 'SlotPicker', params: {providerId: provider.id}},
   });
-  await pickTomorrow(context.user, '10:00');
-  await pressButton(context.user, 'Continue');
+  await pickTomorrow('10:00');
+  await pressButton('Continue');
   await findButton('Confirm booking');
   return {...context, provider};
 }
 
 test('confirming books the slot with its service and note', async () => {
-  const {user, fakeApi} = await openConfirmation();
+  const {fakeApi} = await openConfirmation();
   fireEvent.changeText(screen.getByLabelText(noteLabel), 'Toothache');
 
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
 
   expect(await screen.findByText('You’re booked')).toBeOnTheScreen();
   expect(fakeApi.state.bookings).toMatchObject([
@@ -40,10 +41,10 @@ test('confirming books the slot with its service and note', async () => {
 });
 
 test('the success screen leads to the new booking in My appointments', async () => {
-  const {user} = await openConfirmation();
-  await pressButton(user, 'Confirm booking');
+  await openConfirmation();
+  await pressButton('Confirm booking');
 
-  await pressButton(user, 'View my appointments');
+  await pressButton('View my appointments');
 
   expect(await findButton('Confirmed')).toHaveTextContent(
     /10:00.*Dr. Arta Krasniqi/,
@@ -70,7 +71,7 @@ test('a booking for someone else needs their name', async () => {
   const {user, fakeApi} = await openConfirmation();
   await user.press(screen.getByRole('switch', {name: /For someone else/}));
 
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
 
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   expect(fakeApi.state.bookings).toEqual([]);
@@ -81,7 +82,7 @@ test('a booking for someone else carries their name', async () => {
   await user.press(screen.getByRole('switch', {name: /For someone else/}));
   fireEvent.changeText(screen.getByLabelText('Their full name'), 'Erëza Çela');
 
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
 
   await waitFor(() =>
     expect(fakeApi.state.bookings).toMatchObject([
@@ -91,28 +92,28 @@ test('a booking for someone else carries their name', async () => {
 });
 
 test('a taken slot returns to refreshed slots and keeps the note', async () => {
-  const {user, fakeApi, provider} = await openConfirmation();
+  const {fakeApi, provider} = await openConfirmation();
   fireEvent.changeText(screen.getByLabelText(noteLabel), 'Toothache');
   fakeApi.state.bookings.push(
     buildBooking(provider, undefined, {start: getInstant(1, '10:00')}),
   );
 
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
 
   expect(await screen.findByText('That time was just taken')).toBeOnTheScreen();
   await waitFor(() => expect(querySlot('10:00')).toBeNull());
-  await pickTomorrow(user, '10:30');
-  await pressButton(user, 'Continue');
+  await pickTomorrow('10:30');
+  await pressButton('Continue');
   expect(await screen.findByDisplayValue('Toothache')).toBeOnTheScreen();
 });
 
 test('a retry after a failure repeats the idempotency key', async () => {
-  const {user, fakeApi} = await openConfirmation();
+  const {fakeApi} = await openConfirmation();
   fakeApi.fail('POST /bookings', 503, 'unavailable');
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
   await screen.findByText(/briefly unavailable/);
 
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
 
   const listKeys = () =>
     fakeApi
@@ -124,12 +125,12 @@ test('a retry after a failure repeats the idempotency key', async () => {
 });
 
 test('a refused phone number shows its error beside the field', async () => {
-  const {user, fakeApi} = await openConfirmation();
+  const {fakeApi} = await openConfirmation();
   fakeApi.fail('POST /bookings', 422, 'validation_failed', [
     {field: 'contactPhone', code: 'invalid_phone'},
   ]);
 
-  await pressButton(user, 'Confirm booking');
+  await pressButton('Confirm booking');
 
   expect(await screen.findByText(/Enter a Kosovo number/)).toBeOnTheScreen();
 });

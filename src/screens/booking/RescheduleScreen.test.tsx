@@ -6,13 +6,9 @@ import {
   createFakeApi,
   getInstant,
 } from '../../../dev/fakeApi';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {
-  openTomorrow,
-  pickTomorrow,
-  pressButton,
-  querySlot,
-} from './testSupport';
+import {openTomorrow, pickTomorrow, querySlot} from './testSupport';
 
 async function renderReschedule() {
   const provider = buildProvider();
@@ -29,31 +25,31 @@ async function renderReschedule() {
 }
 
 test('the booking moves to the picked slot', async () => {
-  const {user, booking} = await renderReschedule();
-  await pickTomorrow(user, '14:00');
+  const {booking} = await renderReschedule();
+  await pickTomorrow('14:00');
 
-  await pressButton(user, 'Move booking');
+  await pressButton('Move booking');
 
   expect(await screen.findByText(/^Moved to .*14:00$/)).toBeOnTheScreen();
   expect(booking.start).toBe(getInstant(1, '14:00'));
 });
 
 test('the current time is not offered', async () => {
-  const {user} = await renderReschedule();
+  await renderReschedule();
 
-  await openTomorrow(user);
+  await openTomorrow();
 
   expect(querySlot('10:00')).toBeNull();
 });
 
 test('losing the slot keeps the old time and refreshes the slots', async () => {
-  const {user, fakeApi, provider} = await renderReschedule();
-  await pickTomorrow(user, '14:00');
+  const {fakeApi, provider} = await renderReschedule();
+  await pickTomorrow('14:00');
   fakeApi.state.bookings.push(
     buildBooking(provider, undefined, {start: getInstant(1, '14:00')}),
   );
 
-  await pressButton(user, 'Move booking');
+  await pressButton('Move booking');
 
   expect(await screen.findByText('That time was just taken')).toBeOnTheScreen();
   await waitFor(() => expect(querySlot('14:00')).toBeNull());

@@ -35,7 +35,7 @@ export function ServiceChoice({
         description={formatService(
           service ?? {durationMin: provider.slotMinutes},
         )}
-        trailing={
+        badge={
           provider.services.length > 0 && (
             <Button
               compact

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Slot, SlotDay} from '../../api';
@@ -6,13 +6,13 @@ import {
   Card,
   EmptyState,
   IconText,
-  SectionTitle,
   Skeleton,
   SkeletonBlock,
 } from '../../components';
 import {useFormat} from '../../i18n/format';
 import {radii, spacing} from '../../theme';
 import {getToday, toLocalDate} from '../../utils/time';
+import {DateHeading} from './DateHeading';
 import {DayStrip, type StripDay} from './DayStrip';
 import {SlotGrid} from './SlotGrid';
 
@@ -23,6 +23,8 @@ interface SlotPickerProps {
   onSelect(slot: Slot | undefined): void;
   /** Replaces the picker if no day has a slot. */
   empty: ReactElement;
+  /** A control beside the month's name. */
+  headingAction?: ReactNode;
 }
 
 /** A strip of days over the slots of one day. It opens on the first day that has a slot. */
@@ -31,6 +33,7 @@ export function SlotPicker({
   selectedStart,
   onSelect,
   empty,
+  headingAction,
 }: SlotPickerProps) {
   const {t} = useTranslation();
   const {formatMonth, formatShortDateTime} = useFormat();
@@ -67,7 +70,7 @@ export function SlotPicker({
 
   return (
     <>
-      <SectionTitle>{formatMonth(day.date)}</SectionTitle>
+      <DateHeading title={formatMonth(day.date)}>{headingAction}</DateHeading>
       <DayStrip
         days={days.map(toStripDay)}
         selectedDate={day.date}

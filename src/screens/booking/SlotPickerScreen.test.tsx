@@ -6,15 +6,10 @@ import {
   getInstant,
 } from '../../../dev/fakeApi';
 import type {Provider} from '../../api';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
 import {addDays, getDateParts, getToday} from '../../utils/time';
-import {
-  findButton,
-  openTomorrow,
-  pickTomorrow,
-  pressButton,
-  querySlot,
-} from './testSupport';
+import {findButton, openTomorrow, pickTomorrow, querySlot} from './testSupport';
 
 function renderPicker(
   provider: Provider,
@@ -39,22 +34,22 @@ test('a booked slot is not offered', async () => {
   const bookings = [
     buildBooking(provider, undefined, {start: getInstant(1, '10:00')}),
   ];
-  const {user} = await renderPicker(
+  await renderPicker(
     provider,
     createFakeApi({providers: [provider], bookings}),
   );
 
-  await openTomorrow(user);
+  await openTomorrow();
 
   expect(querySlot('10:00')).toBeNull();
   expect(querySlot('10:30')).toBeOnTheScreen();
 });
 
 test('Continue is disabled until a slot is picked', async () => {
-  const {user} = await renderPicker(buildProvider());
+  await renderPicker(buildProvider());
   expect(await findButton('Continue')).toBeDisabled();
 
-  await pickTomorrow(user, '09:30');
+  await pickTomorrow('09:30');
 
   expect(await findButton('Continue')).toBeEnabled();
   expect(screen.getByText('09:30–10:00')).toBeOnTheScreen();
@@ -70,9 +65,9 @@ test('a 60-minute service ends the day at 16:00', async () => {
   });
   const {user} = await renderPicker(provider);
 
-  await pressButton(user, 'Change the service');
+  await pressButton('Change the service');
   await user.press(await screen.findByRole('radio', {name: /Root canal/}));
-  await openTomorrow(user);
+  await openTomorrow();
 
   expect(querySlot('16:00')).toBeOnTheScreen();
   expect(querySlot('16:30')).toBeNull();
@@ -85,15 +80,15 @@ test('a closed day leads to the first free slot', async () => {
   );
 
   await user.press(await screen.findByRole('tab', {name: 'Tomorrow, Closed'}));
-  await pressButton(user, /^First free/);
+  await pressButton(/^First free/);
 
   expect(querySlot('14:00')).toBeChecked();
 });
 
 test('a calendar without slots offers a call', async () => {
-  const {user, controls} = await renderPicker(buildProvider({weeklyHours: []}));
+  const {controls} = await renderPicker(buildProvider({weeklyHours: []}));
 
-  await pressButton(user, 'Call 044 123 456');
+  await pressButton('Call 044 123 456');
 
   expect(screen.getByText('No free times in these 14 days')).toBeOnTheScreen();
   expect(controls.getState().openedUrls).toEqual(['tel:+38344123456']);
@@ -119,8 +114,8 @@ test('a failed load shows an error with a retry', async () => {
 });
 
 test('going offline disables Continue', async () => {
-  const {user, controls} = await renderPicker(buildProvider());
-  await pickTomorrow(user, '09:30');
+  const {controls} = await renderPicker(buildProvider());
+  await pickTomorrow('09:30');
 
   act(() => controls.setState({isOnline: false}));
 
@@ -129,10 +124,10 @@ test('going offline disables Continue', async () => {
 });
 
 test('a guest is asked to sign in for the picked slot', async () => {
-  const {user} = await renderPicker(buildProvider());
-  await pickTomorrow(user, '09:30');
+  await renderPicker(buildProvider());
+  await pickTomorrow('09:30');
 
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
 
   expect(
     await screen.findByText('to book tomorrow at 09:30 with Dr. Arta Krasniqi'),

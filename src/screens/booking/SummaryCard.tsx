@@ -34,6 +34,7 @@ export function SummaryCard({
   const navigation = useAppNavigation();
   const {findCity, formatAddress, formatSpecialties} = useCatalog();
   const {openDirections, directionsDialog} = useDirections();
+  const cityName = findCity(provider.cityId)?.name;
   const openProfile = () =>
     navigation.navigate('Profile', {providerId: provider.id});
   const directionsProps = {
@@ -61,12 +62,17 @@ export function SummaryCard({
         }
       />
       <Divider />
-      <ListRow
-        icon="map-marker-outline"
-        title={provider.address}
-        description={findCity(provider.cityId)?.name}
-        {...(withLinks && directionsProps)}
-      />
+      {/* Deleting the owner's account erases the address. */}
+      {provider.address ? (
+        <ListRow
+          icon="map-marker-outline"
+          title={provider.address}
+          description={cityName}
+          {...(withLinks && directionsProps)}
+        />
+      ) : (
+        <ListRow icon="map-marker-outline" title={cityName ?? ''} />
+      )}
       {directionsDialog}
     </Card>
   );

@@ -1,6 +1,5 @@
-import {screen, type userEvent} from '@testing-library/react-native';
-
-type User = ReturnType<typeof userEvent.setup>;
+import {screen} from '@testing-library/react-native';
+import {pressControl} from '../../testing/controls';
 
 export const findButton = (name: string | RegExp) =>
   screen.findByRole('button', {name});
@@ -8,15 +7,9 @@ export const findButton = (name: string | RegExp) =>
 export const querySlot = (time: string) =>
   screen.queryByRole('radio', {name: time});
 
-export async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await findButton(name));
-}
+export const openTomorrow = () => pressControl('tab', /^Tomorrow/);
 
-export async function openTomorrow(user: User) {
-  await user.press(await screen.findByRole('tab', {name: /^Tomorrow/}));
-}
-
-export async function pickTomorrow(user: User, time: string) {
-  await openTomorrow(user);
-  await user.press(screen.getByRole('radio', {name: time}));
+export async function pickTomorrow(time: string) {
+  await openTomorrow();
+  await pressControl('radio', time);
 }

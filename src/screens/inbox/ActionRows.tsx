@@ -67,13 +67,14 @@ export function RequestActions({
     );
   }
   return isRequestOpen(request) ? (
-    <ActionRow appointment={request}>
+    <ButtonRow>
+      <CallPatientButton labelled appointment={request} />
       <Button
         {...getButtonProps(t('inbox.actions.cancel'))}
         variant="dangerText"
         onPress={closeRequest}
       />
-    </ActionRow>
+    </ButtonRow>
   ) : null;
 }
 

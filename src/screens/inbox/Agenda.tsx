@@ -1,19 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {api, type Calendar} from '../../api';
 import {
   Button,
   EmptyState,
   QueryContent,
   ScrollContent,
-  SectionTitle,
 } from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useFormat} from '../../i18n/format';
 import {useAppNavigation} from '../../navigation/stack';
-import {spacing} from '../../theme';
 import {toLocalDate} from '../../utils/time';
+import {DateHeading} from '../booking/DateHeading';
 import {DayStrip, type StripDay} from '../booking/DayStrip';
 import {AgendaEntry} from './AgendaEntry';
 import {DateButton} from './DateButton';
@@ -87,8 +85,7 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
         selectedDate={date}
         onSelect={setPickedDate}
       />
-      <View style={styles.heading}>
-        <SectionTitle style={styles.title}>{formatDay(date)}</SectionTitle>
+      <DateHeading title={formatDay(date)}>
         {stripStart !== today && (
           <Button
             compact
@@ -98,7 +95,7 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
           />
         )}
         <DateButton value={date} onChange={setPickedDate} />
-      </View>
+      </DateHeading>
       <QueryContent query={query}>
         {({items}) =>
           items.length === 0
@@ -115,13 +112,3 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.small,
-  },
-  title: {flexGrow: 1, flexBasis: 130},
-});

@@ -1,20 +1,38 @@
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../components';
+import {Button, IconButton} from '../../components';
 import {useLinks} from '../../hooks/useLinks';
 import {useAppointmentNames, type Appointment} from './useAppointmentNames';
 
+interface CallPatientButtonProps {
+  appointment: Appointment;
+  /** Shows "Call" beside the icon. */
+  labelled?: boolean;
+}
+
 /** Dials the patient. It shows nothing if they left no number. */
-export function CallPatientButton({appointment}: {appointment: Appointment}) {
+export function CallPatientButton({
+  appointment,
+  labelled,
+}: CallPatientButtonProps) {
   const {t} = useTranslation();
   const {dial} = useLinks();
   const name = useAppointmentNames().getVisitorName(appointment);
   const {contactPhone} = appointment;
-  return contactPhone ? (
-    <IconButton
-      tonal
+  if (!contactPhone) {
+    return null;
+  }
+  const label = t('inbox.callName', {name});
+  const callPatient = () => dial(contactPhone);
+  return labelled ? (
+    <Button
+      compact
+      variant="tonal"
       icon="phone"
-      label={t('inbox.callName', {name})}
-      onPress={() => dial(contactPhone)}
+      label={t('common.actions.call')}
+      accessibilityLabel={label}
+      onPress={callPatient}
     />
-  ) : null;
+  ) : (
+    <IconButton tonal icon="phone" label={label} onPress={callPatient} />
+  );
 }

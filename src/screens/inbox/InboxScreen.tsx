@@ -9,6 +9,7 @@ import {NotificationBell} from '../notifications/NotificationBell';
 import {CalendarChips} from '../schedule/CalendarChips';
 import {Agenda} from './Agenda';
 import {BookingList, RequestList} from './InboxLists';
+import {UnpublishedNotice} from './UnpublishedNotice';
 import {useAppointmentActions} from './useAppointmentActions';
 
 type InboxView = 'requests' | 'agenda' | 'bookings';
@@ -35,12 +36,15 @@ export function InboxScreen() {
   }
 
   const header = (
-    <CalendarChips
-      calendars={calendars}
-      selectedId={providerId}
-      onSelect={setFilterId}
-      onSelectAll={() => setFilterId(undefined)}
-    />
+    <>
+      <UnpublishedNotice />
+      <CalendarChips
+        calendars={calendars}
+        selectedId={providerId}
+        onSelect={setFilterId}
+        onSelectAll={() => setFilterId(undefined)}
+      />
+    </>
   );
   const headerActions = (
     <>

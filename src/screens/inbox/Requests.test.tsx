@@ -161,6 +161,14 @@ test('disables answers while offline', async () => {
   expect(screen.getByText('Needs internet')).toBeOnTheScreen();
 });
 
+test('says that patients cannot find a profile that is in review', async () => {
+  const practice = createPractice(buildProvider({status: 'pending'}));
+
+  await renderApp({...practice, tab: 'Inbox'});
+
+  expect(await screen.findByText(/can’t find this profile/)).toBeOnTheScreen();
+});
+
 test('a manager filters by professional', async () => {
   const [clinic, professional] = buildClinicWithProfessional();
   const practice = createPractice(clinic, professional);

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {SlotDays} from '../../api';
 import {EmptyState, QueryContent, type QueryState} from '../../components';
 import {getToday} from '../../utils/time';
-import {omitSlot} from '../booking/slotDays';
+import {listSlots, omitSlot} from '../booking/slotDays';
 import {SlotPicker, SlotPickerSkeleton} from '../booking/SlotPicker';
 import type {SlotSelection} from '../booking/useSlotSelection';
 import {DateButton} from './DateButton';
@@ -26,19 +26,30 @@ export function StaffSlotPicker({
   currentStart,
 }: StaffSlotPickerProps) {
   const {t} = useTranslation();
+  const days = omitSlot(query.currentData?.days ?? [], currentStart);
+  const hasSlots = listSlots(days).length > 0;
 
   function changeFromDate(date: string) {
     selection.selectSlot(undefined);
     onChangeFromDate(date);
   }
 
+  const dateButton = (
+    <DateButton
+      value={fromDate}
+      minimumDate={getToday()}
+      onChange={changeFromDate}
+    />
+  );
+
   return (
     <>
       <QueryContent query={query} skeleton={<SlotPickerSkeleton />}>
-        {({days}) => (
+        {() => (
           <SlotPicker
             key={fromDate}
-            days={omitSlot(days, currentStart)}
+            days={days}
+            headingAction={dateButton}
             selectedStart={selection.selectedStart}
             onSelect={selection.selectSlot}
             empty={
@@ -51,11 +62,7 @@ export function StaffSlotPicker({
           />
         )}
       </QueryContent>
-      <DateButton
-        value={fromDate}
-        minimumDate={getToday()}
-        onChange={changeFromDate}
-      />
+      {!hasSlots && dateButton}
     </>
   );
 }

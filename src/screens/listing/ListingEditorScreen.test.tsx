@@ -1,9 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {cities, specialties} from '../../../dev/fakeApi';
 import type {Listing} from '../../api';
+import {pressButton} from '../../testing/controls';
 import {pickOption, renderApp} from '../../testing/renderApp';
 import type {FormStep} from './editor/listingForm';
-import {enterText, pressButton} from './testing/actions';
+import {enterText} from './testing/actions';
 import {buildListing, createOwnerOptions} from './testing/listingApi';
 
 async function openEditor(listing: Listing, step?: FormStep) {

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildProvider, toProviderSummary} from '../../../dev/fakeApi';
 import type {Listing} from '../../api';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
-import {pressButton} from './testing/actions';
 import {buildListing, createOwnerOptions} from './testing/listingApi';
 
 function openListing(listing: Listing, options = createOwnerOptions(listing)) {

@@ -10,6 +10,7 @@ import {
 import type {StandInState} from '../../../dev/standIns';
 import type {ClinicTeam} from '../../api';
 import {selectActiveMembership} from '../../store/sessionSlice';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
 import type {EditorTarget} from './routes';
 import {
@@ -17,7 +18,6 @@ import {
   completeIdentityStep,
   completeRemainingSteps,
   enterText,
-  pressButton,
 } from './testing/actions';
 import {createNewcomerOptions} from './testing/listingApi';
 

@@ -5,9 +5,10 @@ import {
   buildSession,
   createFakeApi,
 } from '../../../dev/fakeApi';
+import {pressButton} from '../../testing/controls';
 import {renderApp} from '../../testing/renderApp';
 import {addDays, getToday} from '../../utils/time';
-import {findButton, pressButton} from '../booking/testSupport';
+import {findButton} from '../booking/testSupport';
 
 const reasonLabel = 'Reason for the visit (optional)';
 
@@ -34,7 +35,7 @@ test('a sent request shows as pending in My appointments', async () => {
   await user.press(screen.getByRole('radio', {name: 'Morning'}));
   typeReason('Toothache');
 
-  await pressButton(user, 'Send request');
+  await pressButton('Send request');
 
   expect(await findButton('Pending')).toHaveTextContent(
     /Morning.*Toothache.*Pending/,
@@ -46,12 +47,12 @@ test('a sent request shows as pending in My appointments', async () => {
 
 test('a first date after the last one moves the last one too', async () => {
   const date = addDays(getToday(), 20);
-  const {user, fakeApi} = await renderForm();
-  await pressButton(user, /^From:/);
+  const {fakeApi} = await renderForm();
+  await pressButton(/^From:/);
   fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), date);
-  await pressButton(user, 'Done');
+  await pressButton('Done');
 
-  await pressButton(user, 'Send request');
+  await pressButton('Send request');
 
   await screen.findByText('Request sent');
   expect(fakeApi.state.requests).toMatchObject([
@@ -60,37 +61,37 @@ test('a first date after the last one moves the last one too', async () => {
 });
 
 test('the phone number is required', async () => {
-  const {user} = await renderForm();
+  await renderForm();
   fireEvent.changeText(screen.getByLabelText('Phone number'), '');
 
-  await pressButton(user, 'Send request');
+  await pressButton('Send request');
 
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
 test('a reason of 501 characters is refused', async () => {
-  const {user} = await renderForm();
+  await renderForm();
   typeReason('a'.repeat(501));
 
-  await pressButton(user, 'Send request');
+  await pressButton('Send request');
 
   expect(await screen.findByText('This is too long.')).toBeOnTheScreen();
 });
 
 test('a reason of 500 emoji is accepted', async () => {
-  const {user} = await renderForm();
+  await renderForm();
   typeReason('🦷'.repeat(500));
 
-  await pressButton(user, 'Send request');
+  await pressButton('Send request');
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
 
 test('a fourth pending request shows the limit and keeps the input', async () => {
-  const {user} = await renderForm({pendingCount: 3});
+  await renderForm({pendingCount: 3});
   typeReason('Toothache');
 
-  await pressButton(user, 'Send request');
+  await pressButton('Send request');
 
   expect(
     await screen.findByText(/already have 3 pending requests/),
@@ -108,18 +109,18 @@ test('sending is disabled offline', async () => {
 });
 
 test('going back with a typed reason asks first', async () => {
-  const {user} = await renderForm();
+  await renderForm();
   typeReason('Toothache');
 
-  await pressButton(user, 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('the emergency notice dials 112', async () => {
-  const {user, controls} = await renderForm();
+  const {controls} = await renderForm();
 
-  await pressButton(user, 'Call 112');
+  await pressButton('Call 112');
 
   expect(controls.getState().openedUrls).toEqual(['tel:112']);
 });

@@ -102,6 +102,9 @@ function RequestForm({provider}: {provider: Provider}) {
         </Card>
         <Card>
           <SectionTitle>{t('booking.confirm.details')}</SectionTitle>
+          <FormProvider {...form}>
+            <ContactFields />
+          </FormProvider>
           <FormTextField
             control={form.control}
             name="reason"
@@ -110,9 +113,6 @@ function RequestForm({provider}: {provider: Provider}) {
             multiline
             characterLimit={requestFormSchema.shape.reason.maxLength}
           />
-          <FormProvider {...form}>
-            <ContactFields />
-          </FormProvider>
         </Card>
         <Notice
           tone="warning"

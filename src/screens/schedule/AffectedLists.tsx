@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, ListRow, Text} from '../../components';
 import {useFormat} from '../../i18n/format';
+import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {toggleItem} from '../../utils/toggleItem';
 import {CallPatientButton} from '../inbox/CallPatientButton';
@@ -39,7 +40,7 @@ export function Checklist({
     .map(({id}) => id)
     .filter(id => !selectedIds.includes(id));
   return (
-    <View>
+    <View style={styles.list}>
       <Text variant="small" color="secondary">
         {t('schedule.affected.hint')}
       </Text>
@@ -71,7 +72,7 @@ export function CallList({
   const {t} = useTranslation();
   const getRowTexts = useRowTexts();
   return (
-    <View>
+    <View style={styles.list}>
       <Text variant="small" color="secondary">
         {t('schedule.affected.callHint')}
       </Text>
@@ -85,3 +86,5 @@ export function CallList({
     </View>
   );
 }
+
+const styles = StyleSheet.create({list: {gap: spacing.tiny}});

@@ -55,7 +55,7 @@ export function HolidaysScreen({route}: ScreenProps<'Holidays'>) {
         <ListRow
           key={date}
           {...texts}
-          trailing={
+          badge={
             <Badge tone="neutral" label={t('schedule.holidays.blocked')} />
           }
         />

@@ -13,6 +13,10 @@ export const inbox = {
   otherDate: 'Other date',
   editHours: 'Edit working hours',
   noSlotsHint: 'Pick a later date, or add working hours in Schedule.',
+  unpublished: {
+    message: 'Patients can’t find this profile until it is published.',
+    action: 'Details',
+  },
   sources: {online: 'Booked online', staff: 'Entered by staff'},
   actions: {
     accept: 'Accept',

@@ -66,6 +66,7 @@ export const listing = {
     },
     progress: 'Step {{current}} of {{total}}',
     submit: 'Send for review',
+    unsaved: 'Your changes aren’t saved yet',
     saved: 'Profile saved',
   },
   steps: {

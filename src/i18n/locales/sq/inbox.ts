@@ -16,6 +16,10 @@ export const inbox: Translation<typeof english> = {
   otherDate: 'Datë tjetër',
   editHours: 'Ndrysho orarin',
   noSlotsHint: 'Zgjidhni një datë të mëvonshme ose shtoni orë pune te Orari.',
+  unpublished: {
+    message: 'Pacientët nuk e gjejnë këtë profil derisa të publikohet.',
+    action: 'Detajet',
+  },
   sources: {online: 'Rezervuar online', staff: 'Shënuar nga stafi'},
   actions: {
     accept: 'Prano',

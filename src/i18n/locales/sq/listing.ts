@@ -68,6 +68,7 @@ export const listing: Translation<typeof english> = {
     },
     progress: 'Hapi {{current}} nga {{total}}',
     submit: 'Dërgo për shqyrtim',
+    unsaved: 'Ndryshimet ende nuk janë ruajtur',
     saved: 'Profili u ruajt',
   },
   steps: {

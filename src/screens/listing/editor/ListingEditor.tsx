@@ -72,16 +72,23 @@ export function ListingEditor({
 
   const footer =
     step === 'summary' ? (
-      <SubmitButton
-        label={t(
-          isNew || rejectionReason
-            ? 'listing.editor.submit'
-            : 'common.actions.save',
+      <>
+        {isDirty && !isNew && (
+          <Text centered variant="small" color="secondary">
+            {t('listing.editor.unsaved')}
+          </Text>
         )}
-        error={saveError}
-        loading={isSubmitting}
-        onPress={submit}
-      />
+        <SubmitButton
+          label={t(
+            isNew || rejectionReason
+              ? 'listing.editor.submit'
+              : 'common.actions.save',
+          )}
+          error={saveError}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      </>
     ) : (
       <Button
         label={t(

@@ -1,10 +1,7 @@
 import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import {cities} from '../../../../dev/fakeApi';
+import {pressButton} from '../../../testing/controls';
 import {pickOption} from '../../../testing/renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
 
 export async function enterText(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../api';
-import type {DialogProps} from '../../components';
+import {Notice, Text, type DialogProps} from '../../components';
 import {useLinks} from '../../hooks/useLinks';
 import {useFormat} from '../../i18n/format';
 import {formatPhone} from '../../utils/text';
@@ -25,7 +25,14 @@ export function useCallStep() {
     return {
       icon: 'phone-alert-outline',
       title: t('inbox.callStep.title'),
-      message: `${change}\n\n${contactPhone ? formatPhone(contactPhone) : t('inbox.callStep.noPhone')}`,
+      message: change,
+      children: contactPhone ? (
+        <Text centered selectable variant="heading">
+          {formatPhone(contactPhone)}
+        </Text>
+      ) : (
+        <Notice tone="warning" message={t('inbox.callStep.noPhone')} />
+      ),
       cancelLabel: t('inbox.callStep.skip'),
       confirmLabel: t(`common.actions.${contactPhone ? 'call' : 'done'}`),
       onCancel: onFinish,

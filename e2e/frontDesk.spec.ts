@@ -8,6 +8,7 @@ import {
   test,
   waitUntilSearchable,
 } from './harness';
+import {dropNextResponse} from './steps/dropNextResponse';
 import {openProfile} from './steps/openProfile';
 
 const hours = [{weekdays: [0, 1, 2, 3, 4, 5, 6], start: '09:00', end: '12:00'}];
@@ -15,6 +16,20 @@ const hours = [{weekdays: [0, 1, 2, 3, 4, 5, 6], start: '09:00', end: '12:00'}];
 async function openInbox(page: Page, view: string) {
   await page.getByRole('tab', {name: 'Inbox'}).click();
   await page.getByRole('tab', {name: view}).click();
+}
+
+async function openTimeOffForm(page: Page) {
+  await page.getByRole('tab', {name: 'Schedule'}).click();
+  await page.getByRole('button', {name: 'Time off'}).click();
+  await page.getByRole('button', {name: 'Add time off'}).click();
+}
+
+async function blockTomorrowAndCancel(page: Page, name: string, note: string) {
+  await openTimeOffForm(page);
+  await page.getByRole('button', {name: 'Block this time'}).click();
+  await page.getByRole('checkbox', {name}).click();
+  await page.getByLabel('Note to the patients').fill(note);
+  await page.getByRole('button', {name: 'Save and cancel 1'}).click();
 }
 
 async function listStartsTomorrow(providerId: string) {
@@ -121,21 +136,58 @@ test('time off cancels the affected bookings that staff tick', async ({
     start: getKosovoInstant(1, '09:00'),
   });
   await app.launch({actor: owner});
-  await page.getByRole('tab', {name: 'Schedule'}).click();
-  await page.getByRole('button', {name: 'Time off'}).click();
-  await page.getByRole('button', {name: 'Add time off'}).click();
 
-  await page.getByRole('button', {name: 'Block this time'}).click();
-  await page.getByRole('checkbox', {name: 'Besa Çeku'}).click();
-  await page.getByLabel('Note to the patients').fill('Closed tomorrow');
-  await page
-    .getByRole('button', {name: 'Save and cancel 1 appointment'})
-    .click();
+  await blockTomorrowAndCancel(page, 'Besa Çeku', 'Closed tomorrow');
 
   await expect
     .poll(() => callApi('GET', '/bookings', {actor: patient}))
     .toMatchObject({items: [{cancellationNote: 'Closed tomorrow'}]});
   expect(await listStartsTomorrow(provider.id)).toEqual([]);
+});
+
+test('time off cancels an affected accepted request that staff tick', async ({
+  app,
+  page,
+  factory,
+}) => {
+  const {provider, owner} = await factory.createOwnedProvider({hours});
+  const patient = await factory.createPatient({displayName: 'Besa Çeku'});
+  await factory.createRequest({
+    provider,
+    patient,
+    proposedStart: getKosovoInstant(1, '10:00'),
+  });
+  await app.launch({actor: owner});
+
+  await blockTomorrowAndCancel(page, 'Besa Çeku', 'Closed tomorrow');
+
+  await expect
+    .poll(() => callApi('GET', '/requests', {actor: patient}))
+    .toMatchObject({
+      items: [{status: 'cancelled', providerNote: 'Closed tomorrow'}],
+    });
+});
+
+test('retrying time off after a lost response adds it once', async ({
+  app,
+  page,
+  factory,
+}) => {
+  const {provider, owner} = await factory.createOwnedProvider({hours});
+  await app.launch({actor: owner});
+  await openTimeOffForm(page);
+  await dropNextResponse(page, '**/blocked-dates');
+  await page.getByRole('button', {name: 'Block this time'}).click();
+  await expect(page.getByRole('alert')).toHaveText('Needs internet');
+
+  await page.getByRole('button', {name: 'Block this time'}).click();
+
+  await expect(page.getByText('Schedule saved')).toBeVisible();
+  expect(
+    await callApi('GET', `/providers/${provider.id}/blocked-dates`, {
+      actor: owner,
+    }),
+  ).toMatchObject({items: [{fromDate: getKosovoDate(1)}]});
 });
 
 test('a phone booking removes the slot from a patient’s open picker', async ({

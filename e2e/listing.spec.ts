@@ -3,13 +3,16 @@ import {randomUUID} from 'node:crypto';
 import path from 'node:path';
 import {repositoryRoot} from '../dev/stack/settings';
 import {
+  callApi,
   expect,
   runConsole,
   test,
   waitForCode,
   waitUntilSearchable,
 } from './harness';
+import {dropNextResponse} from './steps/dropNextResponse';
 import {openProfile} from './steps/openProfile';
+import {openTeam} from './steps/openTeam';
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
@@ -33,8 +36,7 @@ async function signUp(page: Page, displayName: string) {
   await expect(page.getByRole('heading', {name: displayName})).toBeVisible();
 }
 
-async function submitProfessionalProfile(page: Page, name: string) {
-  await openAccountRow(page, /^Add professional profile/);
+async function completeEditorSteps(page: Page, name: string) {
   await getField(page, 'Full name').fill(name);
   await getField(page, 'Licence number').fill('OMK-2041');
   await getButton(page, 'Add specialty').click();
@@ -59,7 +61,11 @@ async function submitProfessionalProfile(page: Page, name: string) {
 
   await getField(page, 'Coordinates or maps link').fill('42.2121, 20.7351');
   await getButton(page, 'Continue').click();
+}
 
+async function submitProfessionalProfile(page: Page, name: string) {
+  await openAccountRow(page, /^Add professional profile/);
+  await completeEditorSteps(page, name);
   await getButton(page, 'Send for review').click();
   await expect(page.getByText('We’re checking the profile')).toBeVisible();
 }
@@ -142,6 +148,29 @@ test('a new doctor goes from sign-up through approval to a first booking', async
   await page.getByRole('tab', {name: 'Inbox'}).click();
   await page.getByRole('tab', {name: /^Bookings/}).click();
   await expect(page.getByText('Agron Tahiri')).toBeVisible();
+});
+
+test('a manager’s retry after a lost response adds one professional', async ({
+  app,
+  page,
+  factory,
+  t,
+}) => {
+  const {provider, owner} = await factory.createOwnedProvider({kind: 'clinic'});
+  await app.launch({actor: owner});
+  await openTeam(page, t);
+  await getButton(page, /^Add without an account/).click();
+  await completeEditorSteps(page, 'Dr.  Mira Hoti');
+  await dropNextResponse(page, '**/professionals');
+  await getButton(page, 'Send for review').click();
+  await expect(page.getByRole('alert')).toHaveText('Needs internet');
+
+  await getButton(page, 'Send for review').click();
+
+  await expect(page.getByText('We’re checking the profile')).toBeVisible();
+  expect(
+    await callApi('GET', `/clinics/${provider.id}/team`, {actor: owner}),
+  ).toMatchObject({professionals: [{provider: {name: 'Dr. Mira Hoti'}}]});
 });
 
 test('an uploaded photo shows on the listing', async ({app, page, factory}) => {

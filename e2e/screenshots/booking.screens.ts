@@ -117,4 +117,16 @@ test('request form states', async ({app, page, factory, t}) => {
   await app.setDeviceState({isOnline: false});
   await page.getByText(t('common.emergency.notice')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'request-form-invalid-offline');
+
+  await app.setDeviceState({isOnline: true});
+  await app.failRequests('POST /requests', {
+    status: 422,
+    code: 'request_limit_reached',
+  });
+  await page.getByLabel(t('booking.contact.phone')).fill('044 123 456');
+  await tapButton(page, t('request.submit'));
+  await expect(
+    page.getByText(t('errors.api.request_limit_reached')),
+  ).toBeVisible();
+  await captureScreen(page, 'request-form-limit');
 });

@@ -41,6 +41,9 @@ test('onboarding', async ({app, page, factory, t}) => {
 
   await pressContinue();
   await captureScreen(page, 'onboarding-2-about');
+  await app.setDeviceState({imagePickerStatus: 'denied'});
+  await getButton(page, t('listing.photo.camera')).click();
+  await captureScreen(page, 'onboarding-2-photo-denied');
 
   await pressContinue();
   await captureScreen(page, 'onboarding-3-services-empty');
@@ -107,6 +110,14 @@ test('published, with pending changes', async ({app, page, factory, t}) => {
   await getButton(page, t('listing.edit')).click();
   await expect(getButton(page, t('common.actions.save'))).toBeVisible();
   await captureScreen(page, 'listing-editor');
+
+  await page
+    .getByRole('button', {name: t('listing.steps.about.title')})
+    .click();
+  await page.getByLabel(t('listing.fields.description')).fill('Stomatologe.');
+  await getButton(page, t('common.actions.done')).click();
+  await expect(page.getByText(t('listing.editor.unsaved'))).toBeVisible();
+  await captureScreen(page, 'listing-editor-unsaved');
 });
 
 for (const status of ['pending', 'hidden'] as const) {

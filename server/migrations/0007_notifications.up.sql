@@ -47,7 +47,7 @@ CREATE INDEX ON outbox (due_at, position) WHERE status = 'pending';
 CREATE INDEX bookings_reminder_index ON bookings (starts_at) WHERE status = 'confirmed';
 CREATE INDEX requests_reminder_index ON appointment_requests (proposed_start) WHERE status = 'accepted';
 
--- Bookings and requests in the one shape that notifications need.
+-- Bookings and requests in one shape, for notifications and the check of a schedule change.
 CREATE VIEW notified_appointments AS
 SELECT id, id AS booking_id, NULL::uuid AS request_id, provider_id, clinic_id, patient_user_id,
     coalesce(attendee_name, caller_name) AS attendee_name, starts_at, ends_at, revision,

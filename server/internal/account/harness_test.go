@@ -35,6 +35,7 @@ func newHarness(t *testing.T) *harness {
 	t.Helper()
 	store, mail, uploadDirectory := fixture.NewStore(t), &mailertest.Recorder{}, t.TempDir()
 	service := account.NewService(store.Pool, store.Clock, mail, photo.NewStore(uploadDirectory), jwtSecret)
+	service.UseMinimumHashCost()
 	return &harness{Store: store, service: service, mail: mail, uploadDirectory: uploadDirectory, t: t}
 }
 

@@ -27,20 +27,27 @@ const (
 type passwordHasher struct {
 	workers *semaphore.Weighted
 	queue   *semaphore.Weighted
+	cost    int
+	// getUnknownHash returns the hash of a random password, to compare with for a user who has none.
+	getUnknownHash func() ([]byte, error)
 }
 
-func newPasswordHasher() *passwordHasher {
+func newPasswordHasher(cost int) *passwordHasher {
 	workerCount := int64(max(runtime.GOMAXPROCS(0)/2, 1))
 	return &passwordHasher{
 		workers: semaphore.NewWeighted(workerCount),
 		queue:   semaphore.NewWeighted(workerCount * queuedHashesPerWorker),
+		cost:    cost,
+		getUnknownHash: sync.OnceValues(func() ([]byte, error) {
+			return bcrypt.GenerateFromPassword([]byte(rand.Text()), cost)
+		}),
 	}
 }
 
 func (h *passwordHasher) hashPassword(ctx context.Context, password string) (string, error) {
 	var hash []byte
 	err := h.runOnWorker(ctx, func() (err error) {
-		hash, err = bcrypt.GenerateFromPassword(prehashPassword(password), bcrypt.DefaultCost)
+		hash, err = bcrypt.GenerateFromPassword(prehashPassword(password), h.cost)
 		return err
 	})
 	return string(hash), err
@@ -50,7 +57,7 @@ func (h *passwordHasher) hashPassword(ctx context.Context, password string) (str
 func (h *passwordHasher) verifyPassword(ctx context.Context, hash *string, password string) (bool, error) {
 	var isMatch bool
 	err := h.runOnWorker(ctx, func() error {
-		expected, err := getUnknownPasswordHash()
+		expected, err := h.getUnknownHash()
 		if hash != nil {
 			expected = []byte(*hash)
 		}
@@ -72,10 +79,6 @@ func (h *passwordHasher) runOnWorker(ctx context.Context, work func() error) err
 	defer h.workers.Release(1)
 	return work()
 }
-
-var getUnknownPasswordHash = sync.OnceValues(func() ([]byte, error) {
-	return bcrypt.GenerateFromPassword([]byte(rand.Text()), bcrypt.DefaultCost)
-})
 
 // prehashPassword fits a password of any script into the 72 bytes that bcrypt accepts.
 // Keyboards differ in how they compose "ë", so the password is normalized first.

@@ -6,10 +6,15 @@ import (
 	"testing/synctest"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/sync/semaphore"
 
 	"vizita.app/server/internal/apperror"
 )
+
+// UseMinimumHashCost makes s hash cheaply: under the race detector, a hash of the default cost takes a second.
+func (s *Service) UseMinimumHashCost() { s.passwords = newPasswordHasher(bcrypt.MinCost) }
 
 // startBlockedHashes submits callCount hashes that run until the test ends, and returns how many have started.
 func startBlockedHashes(t *testing.T, hasher *passwordHasher, callCount int) int {
@@ -44,4 +49,14 @@ func TestFullHashQueueRefusesAtOnce(t *testing.T) {
 
 		assert.ErrorIs(t, err, apperror.ErrRateLimited)
 	})
+}
+
+func TestServiceHashesPasswordsAtCostTen(t *testing.T) {
+	hash, err := NewService(nil, nil, nil, nil, "").passwords.hashPassword(t.Context(), "correct horse")
+	require.NoError(t, err)
+
+	cost, err := bcrypt.Cost([]byte(hash))
+
+	require.NoError(t, err)
+	assert.Equal(t, 10, cost)
 }

@@ -7,6 +7,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/crypto/bcrypt"
 
 	"vizita.app/server/internal/clock"
 	"vizita.app/server/internal/mailer"
@@ -33,7 +34,7 @@ func NewService(
 		sender:    sender,
 		photos:    photos,
 		jwtSecret: []byte(jwtSecret),
-		passwords: newPasswordHasher(),
+		passwords: newPasswordHasher(bcrypt.DefaultCost),
 	}
 }
 

@@ -58,6 +58,14 @@ func (s *Service) Publish(ctx context.Context, providerID uuid.UUID, administrat
 			SET status = 'published', review_reason = NULL, name = $2, title = $3, specialty_ids = $4, updated_at = $5
 			WHERE id = $1`,
 			providerID, submitted.Name, submitted.Title, submitted.SpecialtyIDs, now)
+		// Without a member, or a manager of its clinic, a provider's appointments would reach no inbox.
+		batch.Queue(`
+			UPDATE providers
+			SET requests_enabled = false, bookings_enabled = false
+			WHERE id = $1 AND NOT EXISTS (
+				SELECT FROM memberships WHERE provider_id IN (providers.id, providers.clinic_id) AND active
+			)`,
+			providerID)
 		batch.Queue(deletePendingChanges, providerID)
 		return applyDecision(ctx, tx, batch, providerID, decision, notification.ProfilePublished)
 	})

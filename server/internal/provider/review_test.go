@@ -173,3 +173,21 @@ func TestWithdrawnProfileCannotBePublished(t *testing.T) {
 
 	assert.ErrorIs(t, err, provider.ErrWithdrawn)
 }
+
+func TestPublishedProfileTakesAppointmentsOnlyIfItHasStaff(t *testing.T) {
+	p := newPractice(t, fixture.Provider{Kind: "clinic"})
+	for name, test := range map[string]struct {
+		clinicID *uuid.UUID
+		expected bool
+	}{"managed by a clinic": {&p.id, true}, "without staff": {nil, false}} {
+		t.Run(name, func(t *testing.T) {
+			providerID := p.CreateProvider(fixture.Provider{Status: "hidden", ClinicID: test.clinicID})
+
+			listing, err := p.service.Publish(t.Context(), providerID, "Blerta")
+
+			require.NoError(t, err)
+			assert.Equal(t, test.expected, listing.BookingsEnabled)
+			assert.Equal(t, test.expected, listing.RequestsEnabled)
+		})
+	}
+}

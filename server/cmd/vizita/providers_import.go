@@ -69,7 +69,7 @@ func formatImportReport(file importer.File, report importer.Report, options impo
 		fmt.Fprintf(&text, "Ignored the unknown column %q.\n", title)
 	}
 	for _, row := range report.Skipped {
-		fmt.Fprintf(&text, "Skipped line %d (%q): the listing has an owner.\n", row.Line, row.ExternalID)
+		fmt.Fprintf(&text, "Skipped line %d (%q): the listing has an owner, or its owner deleted it.\n", row.Line, row.ExternalID)
 	}
 	fmt.Fprintf(&text, "Created %d, updated %d, unchanged %d, skipped %d.\n",
 		report.CreatedCount, report.UpdatedCount, report.UnchangedCount, len(report.Skipped))

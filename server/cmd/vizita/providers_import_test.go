@@ -32,7 +32,7 @@ func TestImportPublishesAndPrintsItsReport(t *testing.T) {
 	assert.Equal(t, "published", fixture.QueryValue[string](store, `SELECT status FROM providers`))
 }
 
-func TestImportWithOneBadRowWritesNothing(t *testing.T) {
+func TestImportWithOneInvalidRowWritesNothing(t *testing.T) {
 	store := fixture.NewStore(t)
 	path := writeImportFile(t, importFile+"a2,clinic,Klinika,Dentistry,Tirana,Rr. UÇK 4,42.6633,21.1622,044123456,\n")
 

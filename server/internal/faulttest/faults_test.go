@@ -86,18 +86,18 @@ func (tr *traffic) restartPostgres(shutdownMode os.Signal) {
 	tr.t.Helper()
 	totals.faults.Add(1)
 	tr.cluster.stop(shutdownMode)
-	tr.waitForSurvivors("/readyz", http.StatusServiceUnavailable)
-	tr.waitForSurvivors("/providers", http.StatusOK)
+	tr.waitForRunningInstances("/readyz", http.StatusServiceUnavailable)
+	tr.waitForRunningInstances("/providers", http.StatusOK)
 
 	tr.cluster.start()
 	tr.store.Pool.Reset()
 	// This write usually precedes the instances' LISTEN, and no later one names the provider,
 	// so only a full reload brings it into search.
 	tr.createProvider()
-	tr.waitForSurvivors("/readyz", http.StatusOK)
+	tr.waitForRunningInstances("/readyz", http.StatusOK)
 }
 
-func (tr *traffic) waitForSurvivors(path string, expectedStatus int) {
+func (tr *traffic) waitForRunningInstances(path string, expectedStatus int) {
 	tr.t.Helper()
 	for _, instance := range tr.instances {
 		if !instance.isKilled {

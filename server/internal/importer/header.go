@@ -16,7 +16,7 @@ var (
 	knownColumns    = slices.Concat(requiredColumns, optionalColumns)
 )
 
-// minHeaderColumnCount tells a header with missing columns from a title that happens to name one.
+// minHeaderColumnCount distinguishes a header with missing columns from a title that happens to name one.
 const minHeaderColumnCount = 3
 
 // header holds the column of each cell, or an empty string for a cell that names none.

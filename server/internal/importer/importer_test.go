@@ -6,10 +6,12 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"vizita.app/server/internal/fixture"
+	"vizita.app/server/internal/provider"
 )
 
 const fullFile = "title,languages,services,owner_email," + cleanHeader +
@@ -121,6 +123,20 @@ func TestReimportSkipsListingWithOwner(t *testing.T) {
 
 	assert.Equal(t, Report{Skipped: []SkippedRow{{Line: 2, ExternalID: "a1"}}}, report)
 	assert.Equal(t, "Dr. Besa Çela", fixture.QueryValue[string](store, `SELECT name FROM providers`))
+}
+
+func TestReimportDoesNotRestoreTheListingOfADeletedAccount(t *testing.T) {
+	store := fixture.NewStore(t)
+	importText(t, store, fullFile, Options{})
+	providerIDs := fixture.QueryValue[[]uuid.UUID](store, `SELECT array_agg(id) FROM providers`)
+	require.NoError(t, pgx.BeginFunc(t.Context(), store.Pool, func(tx pgx.Tx) error {
+		_, err := provider.Withdraw(t.Context(), tx, providerIDs, fixture.Now)
+		return err
+	}))
+
+	report := importText(t, store, fullFile, Options{})
+
+	assert.Equal(t, Report{Skipped: []SkippedRow{{Line: 2, ExternalID: "a1"}}}, report)
 }
 
 func TestReimportPublishesOnlyListingsInReview(t *testing.T) {

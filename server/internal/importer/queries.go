@@ -29,8 +29,9 @@ type listingFields struct {
 // storedListing is a listing of an earlier import.
 type storedListing struct {
 	listingFields
-	ID           uuid.UUID
-	ExternalID   string
+	ID         uuid.UUID
+	ExternalID string
+	// HasOwner stays true after the owner deletes their account, which erases the phone: no import restores it.
 	HasOwner     bool
 	IsInReview   bool
 	ServiceNames []string
@@ -60,7 +61,7 @@ func lockStoredListings(ctx context.Context, tx pgx.Tx, rows []row) (map[string]
 	listings, err := database.QueryAll[storedListing](ctx, tx, `
 		SELECT id, external_id, kind, name, title, specialty_ids, city_id, address, lat, lng, phone, languages, status,
 			review_state = 'inReview' AS is_in_review,
-			clinic_id IS NOT NULL OR EXISTS (
+			phone = '' OR clinic_id IS NOT NULL OR EXISTS (
 				SELECT FROM memberships WHERE provider_id = providers.id AND active
 			) AS has_owner,
 			ARRAY(SELECT name FROM services WHERE provider_id = providers.id ORDER BY position) AS service_names,

@@ -103,7 +103,7 @@ func (b bitmapsByKey[Key]) getPositions(key Key) *roaring.Bitmap {
 	return noPositions
 }
 
-// intersectBitmaps and uniteBitmaps return a single operand itself, where roaring would copy it.
+// intersectBitmaps and unionBitmaps return a single operand itself, where roaring would copy it.
 func intersectBitmaps(bitmaps ...*roaring.Bitmap) *roaring.Bitmap {
 	if len(bitmaps) == 1 {
 		return bitmaps[0]
@@ -111,7 +111,7 @@ func intersectBitmaps(bitmaps ...*roaring.Bitmap) *roaring.Bitmap {
 	return roaring.FastAnd(bitmaps...)
 }
 
-func uniteBitmaps(bitmaps ...*roaring.Bitmap) *roaring.Bitmap {
+func unionBitmaps(bitmaps ...*roaring.Bitmap) *roaring.Bitmap {
 	switch len(bitmaps) {
 	case 0:
 		return noPositions

@@ -48,7 +48,7 @@ type ball struct {
 	center    vector
 	radius    float64
 	positions []uint32
-	// bits repeats positions if they outnumber its words, because it is then the faster form to unite.
+	// bits repeats positions if they outnumber its words, because it is then the faster form for a union.
 	bits     bitSet
 	children []*ball
 }

@@ -62,7 +62,7 @@ func (v *vocabulary) matchText(text string) textMatch {
 	words := textnorm.SplitWords(text)
 	if len(words) == 0 && strings.TrimSpace(text) != "" {
 		// Symbols such as % are not wildcards, and no term contains one.
-		return textMatch{words: []postings{unitePostings(nil)}}
+		return textMatch{words: []postings{unionPostings(nil)}}
 	}
 	if v.correctTypos(words) {
 		match.correctedText = new(strings.Join(words, " "))

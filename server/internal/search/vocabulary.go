@@ -73,7 +73,7 @@ func newVocabulary(x *index, catalog *catalog.Catalog) *vocabulary {
 		letters := []rune(term.text)
 		for length := 1; length <= min(maxShortPrefixLength, len(letters)); length++ {
 			if prefix := string(letters[:length]); v.shortPrefixes[prefix] == (postings{}) {
-				v.shortPrefixes[prefix] = unitePostings(v.listTerms(prefix))
+				v.shortPrefixes[prefix] = unionPostings(v.listTerms(prefix))
 			}
 		}
 	}
@@ -88,7 +88,7 @@ func (v *vocabulary) findPrefix(prefix string) (matches postings, isFound bool) 
 		}
 	}
 	terms := v.listTerms(prefix)
-	return unitePostings(terms), len(terms) > 0
+	return unionPostings(terms), len(terms) > 0
 }
 
 func (v *vocabulary) listTerms(prefix string) []term {
@@ -96,8 +96,8 @@ func (v *vocabulary) listTerms(prefix string) []term {
 	return terms[:sort.Search(len(terms), func(index int) bool { return !strings.HasPrefix(terms[index].text, prefix) })]
 }
 
-func unitePostings(terms []term) postings {
-	var united postings
+func unionPostings(terms []term) postings {
+	var union postings
 	var previous []*roaring.Bitmap
 	for tier := range tierCount {
 		// Synonyms and tiers often share one bitmap, which needs no union with itself.
@@ -108,13 +108,13 @@ func unitePostings(terms []term) postings {
 			}
 		}
 		if bitmaps = slices.Compact(bitmaps); tier > tierName && slices.Equal(bitmaps, previous) {
-			united[tier] = united[tier-1]
+			union[tier] = union[tier-1]
 		} else {
-			united[tier] = uniteBitmaps(bitmaps...)
+			union[tier] = unionBitmaps(bitmaps...)
 		}
 		previous = bitmaps
 	}
-	return united
+	return union
 }
 
 type vocabularyBuilder struct {
@@ -167,7 +167,7 @@ func (b vocabularyBuilder) buildPostings(word string) postings {
 		if !lowerTiers.IsEmpty() {
 			bitmaps = append(bitmaps, lowerTiers)
 		}
-		result[tier] = uniteBitmaps(slices.Compact(bitmaps)...)
+		result[tier] = unionBitmaps(slices.Compact(bitmaps)...)
 		lowerTiers = result[tier]
 	}
 	return result

@@ -19,6 +19,7 @@ import (
 type valueLister func(*openapi3.Schema) []string
 
 func TestInvalidInputGivesA4xxProblem(t *testing.T) {
+	t.Parallel()
 	current := newScenario(startServer(t))
 	inputCount := 0
 	for _, row := range operationRows {
@@ -33,6 +34,7 @@ func TestInvalidInputGivesA4xxProblem(t *testing.T) {
 }
 
 func TestExtremeInputNeverGivesA5xx(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	current := newScenario(server)
 	inputCount := 0

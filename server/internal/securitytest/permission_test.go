@@ -50,6 +50,7 @@ func TestEveryOperationHasARow(t *testing.T) {
 }
 
 func TestEachCallerGetsTheExpectedStatus(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	current := newScenario(server)
 	for _, row := range operationRows {

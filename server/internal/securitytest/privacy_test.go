@@ -20,6 +20,7 @@ var privateTexts = []string{
 }
 
 func TestLogsHoldNothingPrivate(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	for _, row := range operationRows {
 		newScenario(server).send(row.findPermittedCaller(), row)

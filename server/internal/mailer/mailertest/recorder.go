@@ -1,4 +1,3 @@
-// Package mailertest records email in place of sending it.
 package mailertest
 
 import (

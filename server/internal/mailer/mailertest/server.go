@@ -1,4 +1,4 @@
-// Package mailertest runs an SMTP server on loopback for tests.
+// Package mailertest receives the email of tests, in memory or on a loopback SMTP server.
 package mailertest
 
 import (

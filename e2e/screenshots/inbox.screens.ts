@@ -78,12 +78,15 @@ test('inbox without content', async ({app, page, factory, t}) => {
   const {owner} = await factory.createOwnedProvider();
   const releaseRequests = await app.holdRequests('GET /requests');
   await app.failRequests('GET /agenda');
+  const releaseAgenda = await app.holdRequests('GET /agenda');
   await app.launch({actor: owner});
   await tapFirst(page, 'tab', t('common.tabs.Inbox'));
   await captureScreen(page, 'inbox-loading');
   releaseRequests();
   await captureLoaded(page, 'inbox-empty');
   await tapFirst(page, 'tab', t('inbox.tabs.agenda'));
+  await captureScreen(page, 'inbox-agenda-loading');
+  releaseAgenda();
   await captureLoaded(page, 'inbox-error');
   await tapFirst(page, 'tab', t('inbox.tabs.bookings'));
   await captureLoaded(page, 'inbox-bookings-empty');

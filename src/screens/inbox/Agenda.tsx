@@ -6,10 +6,13 @@ import {
   EmptyState,
   QueryContent,
   ScrollContent,
+  Skeleton,
+  SkeletonBlock,
 } from '../../components';
 import {useNow} from '../../hooks/useNow';
 import {useFormat} from '../../i18n/format';
 import {useAppNavigation} from '../../navigation/stack';
+import {radii} from '../../theme';
 import {toLocalDate} from '../../utils/time';
 import {DateHeading} from '../booking/DateHeading';
 import {DayStrip, type StripDay} from '../booking/DayStrip';
@@ -96,7 +99,7 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
         )}
         <DateButton value={date} onChange={setPickedDate} />
       </DateHeading>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<AgendaSkeleton />}>
         {({items}) =>
           items.length === 0
             ? emptyDay
@@ -110,5 +113,15 @@ export function Agenda({header, calendars, providerId}: AgendaProps) {
         }
       </QueryContent>
     </ScrollContent>
+  );
+}
+
+function AgendaSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({length: 5}, (_, index) => (
+        <SkeletonBlock key={index} height={72} radius={radii.card} />
+      ))}
+    </Skeleton>
   );
 }

@@ -16,6 +16,7 @@ import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
 import {toggleItem} from '../../utils/toggleItem';
 import {CheckboxRow} from './CheckboxRow';
+import {RowsSkeleton} from './skeletons';
 import {useAddTimeOff} from './useAddTimeOff';
 
 export function HolidaysScreen({route}: ScreenProps<'Holidays'>) {
@@ -87,7 +88,7 @@ export function HolidaysScreen({route}: ScreenProps<'Holidays'>) {
         )
       }>
       <ScrollContent>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<RowsSkeleton rowCount={8} />}>
           {({items}) => <Card list>{items.map(renderHoliday)}</Card>}
         </QueryContent>
         <Notice message={t('schedule.holidays.movable')} />

@@ -24,6 +24,7 @@ import {weekdaysFromMonday} from '../../utils/time';
 import {CalendarChips} from './CalendarChips';
 import {DayCard} from './DayCard';
 import {SettingsCard} from './SettingsCard';
+import {ScheduleSkeleton} from './skeletons';
 import {useScheduleEditor} from './useScheduleEditor';
 
 export function ScheduleScreen({
@@ -118,7 +119,7 @@ function ScheduleEditor({
           selectedId={providerId}
           onSelect={selectCalendar}
         />
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<ScheduleSkeleton />}>
           {saved => {
             const schedule = draft ?? saved;
             return (

@@ -18,6 +18,7 @@ import {useFormat} from '../../i18n/format';
 import type {ScreenProps} from '../../navigation/types';
 import {useIsOnline} from '../../store/hooks';
 import {joinDetails} from '../../utils/text';
+import {RowsSkeleton} from './skeletons';
 
 export function TimeOffScreen({route, navigation}: ScreenProps<'TimeOff'>) {
   const {providerId} = route.params;
@@ -51,7 +52,7 @@ export function TimeOffScreen({route, navigation}: ScreenProps<'TimeOff'>) {
             onPress={() => navigation.navigate('Holidays', {providerId})}
           />
         </Card>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<RowsSkeleton rowCount={3} />}>
           {({items}) =>
             items.length === 0 ? (
               <EmptyState

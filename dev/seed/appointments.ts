@@ -12,7 +12,6 @@ const otherPatientNames = [
   'Rrezarta Leka',
   'Dren Zeqiri',
 ];
-const callerNames = ['Faton Shala', 'Shqipe Ukaj', 'Hajrije Sadiku'];
 const requestReasons = [
   'Më duhet një kontroll sa më shpejt. Mundem vetëm pas orës 14.',
   'Dua një mendim të dytë për trajtimin që më është propozuar.',
@@ -34,12 +33,13 @@ function getWorkdayInstant(count: number, time: string): Date {
   return getKosovoInstant(getWorkdayOffset(count), time);
 }
 
-/** Fills part of the calendar of `provider`, today and on the next two workdays. */
+/** Fills part of the calendar of `provider`, on one workday for each of `callerNames`, starting today. */
 async function seedAgenda(
   factory: Factory,
   provider: Provider,
   patients: Actor[],
   time: string,
+  callerNames: string[],
 ) {
   for (const [day, callerName] of callerNames.entries()) {
     await factory.createBooking({
@@ -72,14 +72,23 @@ export async function seedAppointments(
   for (const displayName of otherPatientNames) {
     otherPatients.push(await factory.createPatient({displayName}));
   }
-  await seedAgenda(factory, dentist, otherPatients, '10:00');
+  await seedAgenda(factory, dentist, otherPatients, '10:00', [
+    'Faton Shala',
+    'Shqipe Ukaj',
+    'Hajrije Sadiku',
+  ]);
   await seedAgenda(
     factory,
     orthodontist,
     [...otherPatients].reverse(),
     '11:00',
+    ['Valbona Gërvalla', 'Naim Bislimi', 'Lirije Kabashi'],
   );
-  await seedAgenda(factory, paediatrician, otherPatients.slice(1), '13:30');
+  await seedAgenda(factory, paediatrician, otherPatients.slice(1), '13:30', [
+    'Ardita Musliu',
+    'Sami Thaçi',
+    'Blerta Osmani',
+  ]);
 
   for (const provider of [dentist, orthodontist, paediatrician]) {
     for (const reason of requestReasons) {

@@ -9,8 +9,8 @@ const colorSchemes = ['light', 'dark'] as const;
 const wcagTags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const maxCaptureCount = 6;
 
-/** Captures until two images are equal. A spinner never settles, hence the limit. */
-async function captureSettledImage(page: Page): Promise<Buffer> {
+/** Captures until two images are equal. A spinner never stops, hence the limit. */
+async function captureStableImage(page: Page): Promise<Buffer> {
   await page.evaluate(() => document.fonts.ready);
   let image = await page.screenshot();
   for (let count = 1; count < maxCaptureCount; count++) {
@@ -21,6 +21,25 @@ async function captureSettledImage(page: Page): Promise<Buffer> {
     }
   }
   return image;
+}
+
+/** react-native-web resubscribes to the scheme on each render and misses a change during one, such as after a resize. */
+async function switchColorScheme(
+  page: Page,
+  colorScheme: (typeof colorSchemes)[number],
+) {
+  const waitUntilIdle = () =>
+    page.evaluate(
+      () =>
+        new Promise(resolve =>
+          requestAnimationFrame(() =>
+            requestIdleCallback(resolve, {timeout: 1000}),
+          ),
+        ),
+    );
+  await waitUntilIdle();
+  await page.emulateMedia({colorScheme});
+  await waitUntilIdle();
 }
 
 async function listViolations(page: Page): Promise<string[]> {
@@ -71,7 +90,7 @@ export async function captureScreen(page: Page, name: string) {
   await mkdir(directory, {recursive: true});
 
   async function writeImage(variant: string) {
-    const image = await captureSettledImage(page);
+    const image = await captureStableImage(page);
     await writeFile(path.join(directory, `${name}.${variant}.png`), image);
   }
 
@@ -80,7 +99,7 @@ export async function captureScreen(page: Page, name: string) {
   for (const phone of [phones.regular, phones.small]) {
     await emulatePhone(page, phone);
     for (const colorScheme of colorSchemes) {
-      await page.emulateMedia({colorScheme});
+      await switchColorScheme(page, colorScheme);
       await writeImage(`${colorScheme}-${phone.viewport.width}`);
       if (phone === phones.regular) {
         expect
@@ -89,7 +108,7 @@ export async function captureScreen(page: Page, name: string) {
       }
     }
   }
-  await page.emulateMedia({colorScheme: 'light'});
+  await switchColorScheme(page, 'light');
   await emulatePhone(page, phones.regular);
 
   if (process.env.LARGE_TEXT) {

@@ -3,6 +3,7 @@ import {expect, test, type Page} from '@playwright/test';
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {repositoryRoot} from '../../dev/stack/settings';
+import {darkColors, lightColors} from '../../src/theme/tokens';
 import {emulatePhone, phones} from './phones';
 
 const colorSchemes = ['light', 'dark'] as const;
@@ -23,23 +24,32 @@ async function captureStableImage(page: Page): Promise<Buffer> {
   return image;
 }
 
-/** react-native-web resubscribes to the scheme on each render and misses a change during one, such as after a resize. */
-async function switchColorScheme(
-  page: Page,
-  colorScheme: (typeof colorSchemes)[number],
-) {
-  const waitUntilIdle = () =>
-    page.evaluate(
-      () =>
-        new Promise(resolve =>
-          requestAnimationFrame(() =>
-            requestIdleCallback(resolve, {timeout: 1000}),
-          ),
-        ),
+function hasBackground(page: Page, color: string): Promise<boolean> {
+  return page.evaluate(backgroundColor => {
+    const {style} = document.createElement('div');
+    style.backgroundColor = backgroundColor;
+    return [...document.querySelectorAll('div')].some(
+      element =>
+        getComputedStyle(element).backgroundColor === style.backgroundColor,
     );
-  await waitUntilIdle();
-  await page.emulateMedia({colorScheme});
-  await waitUntilIdle();
+  }, color);
+}
+
+/** The preview can miss a change of scheme that coincides with a render, so the change repeats until it shows. */
+async function switchColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const otherScheme = colorScheme === 'light' ? 'dark' : 'light';
+  const {background} = colorScheme === 'light' ? lightColors : darkColors;
+  const waitForFrame = () =>
+    page.evaluate(() => new Promise(requestAnimationFrame));
+
+  await expect(async () => {
+    await page.emulateMedia({colorScheme: otherScheme});
+    await waitForFrame();
+    await page.emulateMedia({colorScheme});
+    await expect
+      .poll(() => hasBackground(page, background), {timeout: 2000})
+      .toBe(true);
+  }).toPass({timeout: 20_000});
 }
 
 async function listViolations(page: Page): Promise<string[]> {

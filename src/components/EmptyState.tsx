@@ -32,7 +32,7 @@ export function EmptyState({icon, tone, title, hint, action}: EmptyStateProps) {
         </Text>
       ) : null}
       {action && (
-        <Button variant="outlined" {...action} style={styles.spaced} />
+        <Button variant="outlined" {...action} style={styles.action} />
       )}
     </Card>
   );
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: 32,
   },
+  action: {minWidth: 160, marginTop: spacing.small},
   spaced: {marginTop: spacing.small},
 });

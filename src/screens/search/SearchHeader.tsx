@@ -21,6 +21,9 @@ import type {NearMe} from './useNearMe';
 /** Below this width, in units of unscaled text, the three controls need their short forms. */
 const minWidthForLabels = 375;
 
+/** Up to this scale a long city name is cut short; above it, the controls wrap. */
+const maxSingleRowFontScale = 1.3;
+
 interface SearchHeaderProps {
   nearMe: NearMe;
   isMapShown: boolean;
@@ -62,7 +65,11 @@ export function SearchHeader({
           <NotificationBell />
         </View>
         {children}
-        <View style={styles.controls}>
+        <View
+          style={[
+            styles.controls,
+            fontScale > maxSingleRowFontScale && styles.wrapped,
+          ]}>
           <NativePicker
             label={t('search.city')}
             value={city?.id ?? ''}
@@ -116,5 +123,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     marginTop: spacing.small,
   },
+  wrapped: {flexWrap: 'wrap', rowGap: 0},
   viewToggle: {marginLeft: 'auto'},
 });

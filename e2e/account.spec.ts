@@ -24,7 +24,7 @@ async function submitPassword(page: Page, email: string, password: string) {
   await getField(page, 'Password').press('Enter');
 }
 
-test('check 10: a long press on the account tab switches to the clinic', async ({
+test('acceptance 10: a long press on the account tab switches to the clinic', async ({
   app,
   page,
   factory,

@@ -39,6 +39,7 @@ test('recent searches', async ({app, page, t}) => {
 test('search on the map', async ({app, page, t}) => {
   await app.launch();
   await page.getByRole('searchbox').fill('dentist');
+  await page.keyboard.press('Enter');
   await page.getByRole('button', {name: t('search.map'), exact: true}).click();
   await expect(page.getByTestId('map-tile').first()).toBeAttached();
   await captureScreen(page, 'search-map');

@@ -2,9 +2,8 @@ import type {ReactElement, ReactNode, Ref} from 'react';
 import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
 import {getErrorCode} from '../api';
 import {spacing} from '../theme';
-import {ErrorState} from './EmptyState';
 import {ErrorNotice} from './Notice';
-import {StaleNotice, type QueryState} from './QueryContent';
+import {QueryPlaceholder, StaleNotice, type QueryState} from './QueryContent';
 import {useScreenLayout} from './Screen';
 import {CardListSkeleton} from './Skeleton';
 import {useRefreshControl} from './useRefreshControl';
@@ -71,11 +70,7 @@ export function PagedList<Item extends {id: string}>({
     ) {
       return offlineState;
     }
-    return query.error && !query.isFetching ? (
-      <ErrorState error={query.error} onRetry={query.refetch} />
-    ) : (
-      skeleton
-    );
+    return <QueryPlaceholder query={query} skeleton={skeleton} />;
   }
 
   function renderFooter() {

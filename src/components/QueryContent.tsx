@@ -32,6 +32,20 @@ export function StaleNotice({query}: {query: QueryState<unknown>}) {
   return <ErrorNotice error={query.error} onRetry={query.refetch} />;
 }
 
+interface QueryPlaceholderProps {
+  query: QueryState<unknown>;
+  skeleton: ReactNode;
+}
+
+/** Replaces content that has not loaded: the error with a retry, or `skeleton` while a request is under way. */
+export function QueryPlaceholder({query, skeleton}: QueryPlaceholderProps) {
+  return query.error && !query.isFetching ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    skeleton
+  );
+}
+
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactNode;
@@ -53,9 +67,5 @@ export function QueryContent<Data>({
       </>
     );
   }
-  return query.error && !query.isFetching ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    skeleton
-  );
+  return <QueryPlaceholder query={query} skeleton={skeleton} />;
 }

@@ -4,8 +4,8 @@ import {getErrorCode} from '../../api';
 import {
   Button,
   Card,
-  ErrorState,
   Header,
+  QueryPlaceholder,
   Screen,
   ScrollContent,
   Skeleton,
@@ -111,11 +111,12 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
         ) : (
           <>
             {identity && <IdentityCard provider={identity} />}
-            {query.error && !query.isFetching ? (
-              <ErrorState error={query.error} onRetry={query.refetch} />
-            ) : (
-              <ProfileSkeleton hasIdentity={identity !== undefined} />
-            )}
+            <QueryPlaceholder
+              query={query}
+              skeleton={
+                <ProfileSkeleton hasIdentity={identity !== undefined} />
+              }
+            />
           </>
         )}
       </ScrollContent>
